@@ -1,0 +1,26 @@
+/* global process -- Expo inlines process.env.EXPO_PUBLIC_* at build time. */
+import { App } from '@crewdue/app/App.jsx';
+
+import './browser.css';
+import { DateTimePicker } from './DateTimePicker.jsx';
+import { networkMonitor } from './networkMonitor.js';
+import { pushGateway } from './pushGateway.js';
+import { tokenStorage } from './tokenStorage.js';
+
+const platformModules = {
+    // A test sets window.crewdueApiBaseUrl in an init script, so one bundle serves any number of test servers.
+    apiBaseUrl: window.crewdueApiBaseUrl ?? process.env.EXPO_PUBLIC_API_BASE_URL,
+    tokenStorage,
+    pushGateway,
+    networkMonitor,
+    DateTimePicker,
+};
+
+/** The app at phone width, with the browser's stand-ins for the phone's platform modules. */
+export function BrowserApp() {
+    return (
+        <div className="phone-viewport">
+            <App platformModules={platformModules} />
+        </div>
+    );
+}

@@ -1,0 +1,68 @@
+:root {
+    color-scheme: light dark;
+}
+
+body {
+    background: light-dark(#dfe6ee, #05080f);
+}
+
+.phone-viewport {
+    display: flex;
+    flex-direction: column;
+    width: 100%;
+    max-width: 430px;
+    margin: 0 auto;
+    /* Clips screens that slide in, and makes this the containing block of fixed-position overlays. */
+    contain: paint;
+    box-shadow: 0 0 40px rgb(15 23 42 / 18%);
+}
+
+.picker {
+    box-sizing: border-box;
+    width: min(300px, 100vw - 32px);
+    padding: 24px;
+    border: 0;
+    border-radius: 24px;
+    background: light-dark(#ffffff, #1e293b);
+    color: light-dark(#1e293b, #f1f5f9);
+    font:
+        16px Poppins_500Medium,
+        sans-serif;
+}
+
+.picker::backdrop {
+    background: rgb(15 23 42 / 50%);
+}
+
+.picker input,
+.picker button {
+    box-sizing: border-box;
+    width: 100%;
+    min-height: 48px;
+    border: 0;
+    border-radius: 12px;
+    background: none;
+    color: inherit;
+    font: inherit;
+}
+
+.picker input {
+    margin-top: 12px;
+    padding: 0 12px;
+    border: 1.5px solid #8696a7;
+}
+
+.picker-actions {
+    display: flex;
+    gap: 12px;
+    margin-top: 20px;
+}
+
+.picker button {
+    cursor: pointer;
+}
+
+.picker button[type='submit'] {
+    background: #0e509e;
+    color: #ffffff;
+}
