@@ -6,6 +6,9 @@ export const MAX_PAGE_SIZE = 200;
 export const MIN_SCHEDULE_YEAR = 2000;
 export const MAX_SCHEDULE_YEAR = 2100;
 
+// ISO 8601 lets a time omit its seconds; zod's datetime format does not.
+const TIME_WITHOUT_SECONDS = /T\d\d:\d\d(?=[Z+-])/;
+
 /** Returns zod parameters that report a missing value as `required`, and any other rejected value as `code`. */
 function buildErrorParameters(code) {
     return { abort: true, error: (issue) => (issue.input == null ? 'required' : code) };
@@ -52,8 +55,11 @@ export function buildIdListSchema({ minCount = 0, maxCount }) {
 }
 
 function buildTimestampSchema(minYear, maxYear) {
-    return z.iso
-        .datetime({ offset: true, ...buildErrorParameters('invalid_timestamp') })
+    const errorParameters = buildErrorParameters('invalid_timestamp');
+    return z
+        .string(errorParameters)
+        .overwrite((text) => text.replace(TIME_WITHOUT_SECONDS, '$&:00'))
+        .check(z.iso.datetime({ offset: true, ...errorParameters }))
         .overwrite((text) => new Date(text).toISOString())
         .refine(
             (timestamp) => {
@@ -85,3 +91,15 @@ export const pageQueryShape = {
     limit: buildQueryIntegerSchema(1, MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
     cursor: z.string('invalid_cursor').optional(),
 };
+
+/**
+ * A rule over several `fields` of an object, for `.check()`, that reports `code` at the first of them. It runs
+ * whenever those fields are valid, so a form shows its error together with the errors of the other fields.
+ */
+export function buildFieldRule(fields, code, predicate) {
+    return z.refine(predicate, {
+        path: [fields[0]],
+        error: code,
+        when: ({ issues }) => issues.every(({ path }) => path?.length > 0 && !fields.includes(path[0])),
+    });
+}

@@ -87,6 +87,7 @@ describeField('buildIdListSchema', buildIdListSchema({ minCount: 1, maxCount: 1 
 describeField('timestampSchema', timestampSchema, {
     accepted: [
         ['2028-02-29T05:45:00+05:45', '2028-02-29T00:00:00.000Z'],
+        ['2027-03-08T00:00-05:00', '2027-03-08T05:00:00.000Z'],
         ['1970-01-01T00:00:00.123999Z', '1970-01-01T00:00:00.123Z'],
     ],
     rejected: [
