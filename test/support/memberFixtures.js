@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+import { createSession } from '@crewdue/server/auth/sessions';
+import pg from 'pg';
+
+async function insertRow(pool, table, fields) {
+    const columns = Object.keys(fields).map(pg.escapeIdentifier);
+    const parameters = columns.map((_, index) => `$${index + 1}`);
+    const { rows } = await pool.query(
+        `INSERT INTO ${table} (${columns}) VALUES (${parameters}) RETURNING *`,
+        Object.values(fields),
+    );
+    return rows[0];
+}
+
+/** Inserts an organisation besides the configured one. */
+export function insertOrganisation({ pool }, fields = {}) {
+    return insertRow(pool, 'organisations', { name: 'Other organisation', timezone: 'UTC', ...fields });
+}
+
+/** Inserts a member, by default into the configured organisation, and returns the row with a session `token`. */
+export async function insertMember({ pool, organisation }, fields = {}) {
+    const username = fields.username ?? `member-${randomUUID().slice(0, 8)}`;
+    const member = await insertRow(pool, 'members', {
+        org_id: organisation.id,
+        username,
+        display_name: username,
+        ...fields,
+    });
+    // The session is last used in the far future, so that it stays valid wherever a test sets the clock.
+    return { ...member, token: await createSession(pool, member.id, new Date('2200-01-01T00:00:00Z')) };
+}
