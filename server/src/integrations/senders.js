@@ -1,0 +1,12 @@
+import { createGorushSender } from './gorushSender.js';
+import { createSmsGatewaySender } from './smsGatewaySender.js';
+import { createSmtpSender } from './smtpSender.js';
+
+/** Returns each channel's sender, or null if `config` leaves it off. `send` resolves once the message is accepted. */
+export function createSenders(config) {
+    return {
+        pushSender: config.push && createGorushSender(config.push),
+        emailSender: config.email && createSmtpSender(config.email),
+        smsSender: config.sms && createSmsGatewaySender(config.sms),
+    };
+}

@@ -1,0 +1,52 @@
+import { DELIVERY_JOBS } from './deliveryJobs.js';
+import { createBoss, startBoss } from './jobQueue.js';
+import { runQueueWorker } from './queueWorker.js';
+import { SCHEDULED_JOBS } from './scheduledJobs.js';
+
+// Shorter than pg-boss's defaults: a scheduled job starts within seconds, and a crashed job is detected sooner.
+const BOSS_OPTIONS = { cronMonitorIntervalSeconds: 5, cronWorkerIntervalSeconds: 2, maintenanceIntervalSeconds: 30 };
+
+async function scheduleJob(server, boss, { name, cron, run }) {
+    // A failed occurrence is not retried: the next occurrence repeats its work.
+    await boss.schedule(name, cron, null, { retryLimit: 0 });
+    await boss.work(name, async () => {
+        try {
+            await run(server);
+        } catch (error) {
+            server.log.error({ err: error, queueName: name }, 'Scheduled job failed');
+            throw error;
+        }
+    });
+}
+
+/** Fastify plugin that runs deliveries and `scheduledJobs` from when the server is ready until it closes. */
+export async function jobRunner(server, { scheduledJobs = SCHEDULED_JOBS }) {
+    const boss = createBoss(server.pool, { ...BOSS_OPTIONS, schedule: scheduledJobs.length > 0 });
+    boss.on('error', (error) => server.log.error({ err: error }, 'pg-boss operation failed'));
+    const abortController = new AbortController();
+    let workers = [];
+
+    server.addHook('onReady', async () => {
+        // The "short" policy keeps at most one occurrence waiting.
+        const queues = scheduledJobs.map(({ name }) => ({ name, policy: 'short' }));
+        await startBoss(server.pool, boss, queues);
+        for (const job of scheduledJobs) {
+            await scheduleJob(server, boss, job);
+        }
+        workers = DELIVERY_JOBS.map(({ name, run }) =>
+            runQueueWorker({
+                boss,
+                queueName: name,
+                handleJob: (data) => run(server, data),
+                log: server.log,
+                signal: abortController.signal,
+            }),
+        );
+    });
+
+    server.addHook('onClose', async () => {
+        abortController.abort();
+        await Promise.all(workers);
+        await boss.stop();
+    });
+}

@@ -1,0 +1,34 @@
+import { MAX_DELIVERY_ATTEMPTS } from '@crewdue/domain/notifications/rules';
+import { sql } from '../database/sql.js';
+import { buildJobInsert, NOTIFICATION_PUSH_QUEUE } from '../jobs/jobQueue.js';
+import { RECIPIENTS } from '../preferences/repository.js';
+
+/** Returns the statement that inserts those of `notifications` whose member is active. */
+export function buildNotificationInsert(notifications, now) {
+    return sql`
+        INSERT INTO notifications (member_id, kind, target_type, target_id, title, body, created_at)
+        SELECT member_id, kind, target_type, target_id, title, body, ${now}
+        FROM json_populate_recordset(NULL::notifications, ${JSON.stringify(notifications)})
+        WHERE (SELECT active FROM members WHERE members.id = member_id)`;
+}
+
+/** As buildNotificationInsert, and also enqueues a push for each member who has push on and a device. */
+export function buildPushedNotificationInsert(notifications, now) {
+    const jobRows = sql`
+        SELECT ${NOTIFICATION_PUSH_QUEUE}::text, jsonb_build_object('notification_id', inserted.id)
+        FROM inserted
+        WHERE (SELECT 'push' = ANY(channels) FROM ${RECIPIENTS} AS recipients WHERE recipients.id = inserted.member_id)`;
+    return sql`
+        WITH inserted AS (${buildNotificationInsert(notifications, now)} RETURNING id, member_id)
+        ${buildJobInsert(jobRows, { retryLimit: MAX_DELIVERY_ATTEMPTS - 1 })}`;
+}
+
+/** Resolves to the notification if it is still unread and its member still receives pushes. */
+export async function findPushableNotification(client, notificationId) {
+    const { rows } = await client.query(sql`
+        SELECT member_id, target_type, target_id, title, body
+        FROM notifications
+        JOIN ${RECIPIENTS} AS recipients ON recipients.id = member_id
+        WHERE notifications.id = ${notificationId} AND NOT read AND 'push' = ANY(channels)`);
+    return rows[0];
+}
