@@ -4,14 +4,16 @@ import { App } from '@crewdue/app/App.jsx';
 import './browser.css';
 import { DateTimePicker } from './DateTimePicker.jsx';
 import { networkMonitor } from './networkMonitor.js';
-import { pushGateway } from './pushGateway.js';
+import { createBrowserPushGateway } from './pushGateway.js';
 import { tokenStorage } from './tokenStorage.js';
 
+// A test sets window.crewdueApiBaseUrl in an init script, so one bundle serves any number of test servers.
+const apiBaseUrl = window.crewdueApiBaseUrl ?? process.env.EXPO_PUBLIC_API_BASE_URL;
+
 const platformModules = {
-    // A test sets window.crewdueApiBaseUrl in an init script, so one bundle serves any number of test servers.
-    apiBaseUrl: window.crewdueApiBaseUrl ?? process.env.EXPO_PUBLIC_API_BASE_URL,
+    apiBaseUrl,
     tokenStorage,
-    pushGateway,
+    pushGateway: createBrowserPushGateway({ apiBaseUrl }),
     networkMonitor,
     DateTimePicker,
 };
