@@ -12,3 +12,7 @@ export function canOpenTask(member, task) {
 export function canChangeTaskState(member, task) {
     return canOpenTask(member, task);
 }
+
+export function canUseTaskScope(member, scope) {
+    return member.is_admin || scope !== 'all';
+}
