@@ -1,4 +1,4 @@
-const TOKEN_KEY = 'crewdue.token';
+import { TOKEN_KEY } from './storageKeys.js';
 
 /** Uses sessionStorage, which is per tab, so that two tabs can be signed in as two members. */
 export const tokenStorage = {

@@ -1,0 +1,17 @@
+import cors from '@fastify/cors';
+
+import { pushInboxRoutes } from './fakes/pushInbox.js';
+
+const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
+const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+
+/** Adds what a browser needs from the API and a phone does not: CORS for loopback pages, and the fake push inbox. */
+export function registerBrowserSupport(server) {
+    server.register(cors, {
+        origin: LOOPBACK_ORIGIN,
+        methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+        exposedHeaders: ['Retry-After'],
+        maxAge: PREFLIGHT_MAX_AGE_SECONDS,
+    });
+    server.register(pushInboxRoutes);
+}
