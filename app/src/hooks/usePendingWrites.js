@@ -1,0 +1,13 @@
+import { useStore } from 'zustand';
+import { useMemberScope } from './useDataLayer.js';
+
+export function usePendingWriteCount() {
+    return useStore(useMemberScope().queueStore, (queue) => queue.writes.length);
+}
+
+/** Returns the waiting `writes` in order, and the `rejectedWrites` whose typed text can still be recovered. */
+export function usePendingWrites() {
+    const { queueStore, replayer, discardQueuedWrite, editAgain } = useMemberScope();
+    const { writes, rejectedWrites, lastFailure } = useStore(queueStore);
+    return { writes, rejectedWrites, lastFailure, retryNow: replayer.retryNow, discardQueuedWrite, editAgain };
+}

@@ -1,0 +1,44 @@
+import { isFilterValueSet } from '@crewdue/domain/tasks/filter';
+import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from '@crewdue/domain/validation/fields';
+import { listAllItems, listItemPage, readItemDetail } from '../../api/items.js';
+import { buildDetailKey, buildListKey } from './itemCache.js';
+
+const REMOVED_DETAIL = { item: null, events: [] };
+
+/** Drops the parameters that restrict nothing, so that equivalent filters share one cache entry. */
+export function normaliseFilter(filter) {
+    const entries = Object.entries({ ...filter, search: filter.search?.trim() });
+    return Object.fromEntries(entries.filter(([, value]) => isFilterValueSet(value)));
+}
+
+/** `pageSize` is that of the first page. Later pages are as large as possible, since a refresh reloads each of them. */
+export function buildListQuery(targetType, filter, { pageSize = DEFAULT_PAGE_SIZE, loadAll = false } = {}) {
+    function loadPage(apiClient, signal, cursor) {
+        const params = { ...filter, cursor, limit: cursor ? MAX_PAGE_SIZE : pageSize };
+        return listItemPage(apiClient, targetType, params, signal);
+    }
+
+    return {
+        queryKey: buildListKey(targetType, filter, loadAll ? null : pageSize),
+        load: loadAll ? (apiClient, signal) => listAllItems(apiClient, targetType, filter, signal) : loadPage,
+        isPersisted: filter.search === undefined,
+    };
+}
+
+/** The query's data is `{ item, events }`, with a null `item` after a 404. Cached lists receive what it learns. */
+export function buildDetailQuery(itemCache, targetType, targetId) {
+    async function loadDetail(apiClient, signal) {
+        const detail = await readItemDetail(apiClient, targetType, targetId, signal).catch((error) => {
+            if (error.code !== 'not_found') {
+                throw error;
+            }
+            return REMOVED_DETAIL;
+        });
+        if (!signal.aborted) {
+            itemCache.updateLists(targetType, targetId, detail.item);
+        }
+        return detail;
+    }
+
+    return { queryKey: buildDetailKey(targetType, targetId), load: loadDetail };
+}

@@ -1,0 +1,86 @@
+import { sendWrite } from '../../api/items.js';
+import { isRejection } from '../../api/RequestError.js';
+import { computeBackoffMs } from '../scheduling.js';
+
+const MAX_BACKOFF_MS = 30_000;
+const MAX_RETRY_AFTER_MS = 60 * 60 * 1000;
+
+/** Sends the queued writes in order, one at a time. A write that fails without being rejected is retried for ever. */
+export function createReplayer({ apiClient, queueStore, outcomeHandlers }) {
+    let isRunning = false;
+    let isStopped = false;
+    let failureCount = 0;
+    let retryTimer = null;
+    let isRateLimited = false;
+
+    function cancelRetry() {
+        clearTimeout(retryTimer);
+        retryTimer = null;
+        isRateLimited = false;
+    }
+
+    function scheduleRetry(write, { code, retryAfterMs = 0 }) {
+        const backoffMs = computeBackoffMs(failureCount++, MAX_BACKOFF_MS);
+        retryTimer = setTimeout(retryNow, Math.max(backoffMs, Math.min(retryAfterMs, MAX_RETRY_AFTER_MS)));
+        isRateLimited = retryAfterMs > 0;
+        queueStore.setState({ lastFailure: { writeId: write.id, code } });
+    }
+
+    /** Returns whether the server accepted or rejected `write`. */
+    async function attemptWrite(write) {
+        const { result, error } = await sendWrite(apiClient, write).then(
+            (value) => ({ result: value }),
+            (reason) => ({ error: reason }),
+        );
+        if (isStopped) {
+            return false;
+        }
+        if (error && !isRejection(error)) {
+            scheduleRetry(write, error);
+            return false;
+        }
+        failureCount = 0;
+        await (error ? outcomeHandlers.handleRejection(write, error) : outcomeHandlers.handleSuccess(write, result));
+        return true;
+    }
+
+    function findSendableWrite() {
+        return isStopped || retryTimer !== null ? undefined : queueStore.getState().writes[0];
+    }
+
+    /** Starts sending, unless a request is in flight or a retry is scheduled. */
+    async function startReplay() {
+        if (isRunning) {
+            return;
+        }
+        isRunning = true;
+        let hasSettledWrite = false;
+        try {
+            for (let write = findSendableWrite(); write; write = findSendableWrite()) {
+                hasSettledWrite = (await attemptWrite(write)) || hasSettledWrite;
+            }
+        } finally {
+            isRunning = false;
+        }
+        if (hasSettledWrite && !isStopped) {
+            outcomeHandlers.handleReplayEnd();
+        }
+    }
+
+    function retryNow() {
+        cancelRetry();
+        return startReplay();
+    }
+
+    /** Skips the rest of the backoff, but not of a delay that the server asked for with Retry-After. */
+    function resumeReplay() {
+        return isRateLimited ? startReplay() : retryNow();
+    }
+
+    function stop() {
+        isStopped = true;
+        cancelRetry();
+    }
+
+    return { startReplay, resumeReplay, retryNow, stop };
+}

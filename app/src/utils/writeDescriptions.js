@@ -1,0 +1,34 @@
+import { describeError } from './errorMessages.js';
+
+const MAX_TOAST_TITLE_LENGTH = 40;
+
+const ACTION_PHRASES = {
+    edit: 'Edit to',
+    changeState: 'State change of',
+    comment: 'Comment on',
+    respond: 'Reply to',
+    delete: 'Deletion of',
+};
+
+export function formatChangeCount(changeCount) {
+    return changeCount === 1 ? '1 change' : `${changeCount} changes`;
+}
+
+/** Names a queued write, as in `Comment on “Order tiles”`. */
+export function describeWrite({ targetType, action, title }) {
+    return `${action === 'create' ? `New ${targetType}` : ACTION_PHRASES[action]} “${title}”`;
+}
+
+function shortenTitle(title) {
+    const codePoints = Array.from(title);
+    return codePoints.length > MAX_TOAST_TITLE_LENGTH
+        ? `${codePoints.slice(0, MAX_TOAST_TITLE_LENGTH).join('')}…`
+        : title;
+}
+
+/** Returns the toast for a rejected write and the `dependentCount` later writes that were dropped with it. */
+export function describeRejectedWrite(write, dependentCount) {
+    const subject = describeWrite({ ...write, title: shortenTitle(write.title) });
+    const predicate = dependentCount > 0 ? `and ${formatChangeCount(dependentCount)} to it were` : 'was';
+    return `${subject} ${predicate} not saved. ${describeError(write.error)}`;
+}
