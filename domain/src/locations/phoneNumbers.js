@@ -1,12 +1,12 @@
 import { parseDigits, parsePhoneNumberFromString } from 'libphonenumber-js/min';
-
 import { ROOM_WORDS } from './vocabulary.js';
 
 const MIN_DIGIT_COUNT = 7;
 
 const DIGIT_RUN = /(?:\(?[+＋] ?)?\(?\p{Nd}(?:(?:[\p{Zs}\p{Pd}.()]{1,3}|\/)?\p{Nd})*/gu;
 // Pauses and tones, as in ",,4321#", or an extension, as in "ext. 12".
-const DIAL_SUFFIX = /^(?:((?: ?(?:,{2,} ?|[,;])[\d*#]+)+)|,? ?(?:x|ext\.?|extension) ?(\d+#?))(?![a-z\d])/i;
+const DIAL_SUFFIX =
+    /^(?:((?: ?(?:,{2,} ?|[,;])(?:\d+(?: \d+)+#|[\d*#]+))+)|,? ?(?:x|ext\.?|extension) ?(\d+#?))(?![a-z\d])/i;
 const TRAILING_GROUP = /\s+\S+$/;
 
 // Digits of an address that would otherwise start or form a run of MIN_DIGIT_COUNT.
@@ -69,7 +69,15 @@ export function findLongNumberRanges(text) {
 
 /** Returns `{ start, end, action }` for each phone number of `text`. A number without `+` requires `phoneRegion`. */
 export function findPhoneRanges(text, phoneRegion) {
-    return findLongNumberRanges(text)
-        .map((range) => findCallRange(text, range, phoneRegion))
-        .filter((range) => range !== null);
+    const callRanges = [];
+    let offset = 0;
+    for (const range of findLongNumberRanges(text)) {
+        // A run that starts before `offset` is the dial sequence of the previous number.
+        const callRange = range.start >= offset && findCallRange(text, range, phoneRegion);
+        if (callRange) {
+            callRanges.push(callRange);
+            offset = callRange.end;
+        }
+    }
+    return callRanges;
 }

@@ -3,10 +3,10 @@ import { FILLER_WORDS, REMOTE_WORDS, ROOM_WORDS, UNSPECIFIED_PHRASES } from './v
 
 const CLAUSE_SEPARATOR = /((?:\s*(?:[,;:/|·•()[\]<>\n、。，；：（）،]|(?<!\S)(?:[+&–—-]|or|and|via)(?!\S)))+\s*)/i;
 const WORD_SEPARATOR = /[\s\p{Cf}\p{P}+|<>=]+/u;
-// A single token with a digit or an inner capital, such as "9921" or "xKqPz", or a label and four or more digits.
-const CODE_LIKE_CLAUSE = /^[!-~]*(?:\d|[a-z][A-Z])[!-~]*$|\d{4}\S*$/;
+// A single token that is not written like a name ("9921", "tulip", "XkQpz"), or a label and four or more digits.
+const CODE_LIKE_CLAUSE = /^(?:[a-z]|[!-~]*(?:\d|[a-z][A-Z]))[!-~]*$|\d{4}\S*$/;
 const ROOM_WORD = new RegExp(`(?:${ROOM_WORDS.join('|')})(?: |$)`, 'i');
-const LEADING_SEPARATOR = /^[\s)\]>）]*(?:[,;./|·•+&–—\n、。，；-]|or |and )/i;
+const LEADING_SEPARATOR = /^[\s\p{P}>]*(?:[,;./|·•+&–—\n、。，；-]|or |and )/iu;
 const CALL_INSTRUCTION = /\b(?:call|dial|ring|tel)\b[^,;/|(]*$/i;
 
 function splitWords(text) {

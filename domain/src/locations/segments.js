@@ -21,18 +21,18 @@ function createCredentialPattern(labelPattern, flags) {
 
 const ACCESS_PATTERNS = [
     /(?<=\ufffc)[!-~]*[a-z\d]/gi, // The remainder of a link that linkifyjs ended early
-    /\b(?:[a-z][a-z\d+.-]*:\/\/|(?:sips?|h323|mailto|skype|callto|facetime|msteams|javascript|data):)[^\s\ufffc]+/gi,
+    /\b(?:[a-z][a-z\d+.-]*:\/\/|(?:sips?|h323|mailto|skype|callto|facetime|msteams|javascript|data):)[^\s\ufffc]+(?<![,;])/gi,
     /[\w.+-]+@[\w-]+(?:\.[\w-]+)+/g, // Email or SIP address
-    /\b[\w-]+(?:\.[\w-]+)*\.[a-z]{2,}(?::\d+)?[/?#][^\s\ufffc]+/g, // Link under a private top-level domain
+    /\b[\w-]+(?:\.[\w-]+)*\.[a-z]{2,}(?::\d+)?[/?#][^\s\ufffc]+(?<![,;])/g, // Link under a private top-level domain
     /\b(?:[a-z\d-]{2,}\.){2,}[a-z]{2,}\b/g, // Host with a subdomain
-    /\b\d{1,3}(?:\.\d{1,3}){3}[^\s\ufffc]*/g, // IPv4 address
+    /\b\d{1,3}(?:\.\d{1,3}){3}[^\s\ufffc]*(?<![,;])/g, // IPv4 address
     createCredentialPattern(createWordPattern(CREDENTIAL_LABELS), 'gi'),
     createCredentialPattern(`(?:${UNSPACED_CREDENTIAL_LABELS.join('|')})`, 'g'),
     createCredentialPattern(createWordPattern(AMBIGUOUS_CREDENTIAL_LABELS) + CODE_LOOKAHEAD, 'gi'),
     createCredentialPattern(String.raw`(?!^)\b(?:ID|PIN)(?=\s)`, 'g'),
     /\b[a-z]{3}-[a-z]{4}-[a-z]{3}\b/g, // Google Meet code
     /(?<=\b(?:zoom|teams|webex|meet)[\s:#(]{1,3})\d{3,}(?:[ -]\d{2,})*/gi, // Meeting ID after the service's name
-    /(?<=\b(?:skype|facetime|discord|slack): )[^\s\ufffc]+/gi, // Account name
+    /(?<=\b(?:skype|facetime|discord|slack): )[^\s\ufffc]+(?<![,;])/gi, // Account name
 ];
 const KEYPAD_CODE = /\*?\b(?:\d{3} (?=\d{3}\b))*\d+#|\*\d{3,}/g;
 

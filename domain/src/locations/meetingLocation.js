@@ -1,0 +1,31 @@
+import { findLinkRanges } from './links.js';
+import { parseLocation } from './parse.js';
+import { mentionsRemoteChannel } from './physicalText.js';
+
+function findJoinActionInNotes(notes) {
+    const actions = findLinkRanges(notes).map((range) => range.action);
+    // Notes often link to an agenda as well, so a host such as zoom.us or meet.example.com takes precedence.
+    return actions.find((action) => mentionsRemoteChannel(action.label)) ?? actions[0];
+}
+
+/** Returns `parseLocation` of the meeting's location. If that has no link, a link in the notes becomes its Join. */
+export function parseMeetingLocation({ location, notes }, phoneRegion) {
+    const parsedLocation = parseLocation(location, phoneRegion);
+    const hasJoinAction = parsedLocation.actions.some((action) => action.type === 'join');
+    const fallbackAction = hasJoinAction ? undefined : findJoinActionInNotes(notes ?? '');
+    return fallbackAction
+        ? { ...parsedLocation, actions: [fallbackAction, ...parsedLocation.actions] }
+        : parsedLocation;
+}
+
+/** Returns the location that the meeting moved from, or null once it has ended or if only the spelling changed. */
+export function findPreviousLocation(meeting, phoneRegion, now) {
+    if (!meeting.previous_location || meeting.state !== 'scheduled' || Date.parse(meeting.end_at) <= now.getTime()) {
+        return null;
+    }
+    const previous = parseLocation(meeting.previous_location, phoneRegion);
+    const current = parseLocation(meeting.location, phoneRegion);
+    // A room that only gained a link or a number has not moved.
+    const keepsRoom = previous.kind === 'physical' && previous.conflictKey === current.conflictKey;
+    return keepsRoom || previous.suggestionKey === current.suggestionKey ? null : previous.displayText;
+}
