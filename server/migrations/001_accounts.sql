@@ -58,8 +58,9 @@ CREATE TABLE sign_in_attempts (
     -- Hashed because a password is sometimes typed into the username field.
     username_hash bytea NOT NULL,
     client_address text NOT NULL,
-    is_sent_to_crm boolean NOT NULL,
-    is_in_flight boolean NOT NULL,
+    status text NOT NULL CHECK (status IN ('in_flight', 'rejected_by_crm', 'rejected_locally', 'timed_out')),
     -- When the attempt started or, once it has failed, when it ended.
     updated_at timestamptz(3) NOT NULL
 );
+
+CREATE INDEX sign_in_attempts_updated_at_idx ON sign_in_attempts (updated_at);
