@@ -1,4 +1,5 @@
 import { WEEK_START_DAYS } from '@crewdue/domain/accounts/schemas';
+import { isTimezoneName } from '@crewdue/domain/notifications/zonedTime';
 import { isSupportedCountry } from 'libphonenumber-js/max';
 import { z } from 'zod';
 import { CommandError } from './runCommand.js';
@@ -43,16 +44,6 @@ function isSenderAddress(text) {
     return /^([^<>]*<[^\s@<>,]+@[^\s@<>,]+>|[^\s@<>,]+@[^\s@<>,]+)$/.test(text);
 }
 
-function isTimezone(text) {
-    try {
-        new Intl.DateTimeFormat('en', { timeZone: text });
-        // Newer Node versions also accept offsets such as +02:00, which PostgreSQL reads with the opposite sign.
-        return /^[a-z]/i.test(text);
-    } catch {
-        return false;
-    }
-}
-
 function splitList(text) {
     return text.split(/[\s,]+/).filter(Boolean);
 }
@@ -62,7 +53,7 @@ const addressListSchema = z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cid
 const coreVariablesSchema = z.object({
     DATABASE_URL: buildVariableSchema('a URL such as postgres://user:password@host/database', isDatabaseUrl),
     ORGANISATION_NAME: buildVariableSchema("the organisation's name"),
-    ORGANISATION_TIMEZONE: buildVariableSchema('an IANA timezone name such as Europe/London', isTimezone),
+    ORGANISATION_TIMEZONE: buildVariableSchema('an IANA timezone name such as Europe/London', isTimezoneName),
     HOST: buildVariableSchema('an IP address or a host name', (text) => /^[\w.:%-]+$/.test(text)).default('127.0.0.1'),
     PORT: buildIntegerSchema(1, 65535).default(3000),
     WEEK_START_DAY: buildChoiceSchema(WEEK_START_DAYS).default('monday'),

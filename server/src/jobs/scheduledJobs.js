@@ -1,2 +1,10 @@
+import { pruneSessionsAndAttempts } from '../auth/service.js';
+import { syncAccountsAndLog } from '../members/accountSync.js';
+import { enqueueDueReminders } from '../reminders/scan.js';
+
 /** Recurring jobs: `{ name, cron, run(server) }`. One instance runs each occurrence; `cron` is in UTC. */
-export const SCHEDULED_JOBS = [];
+export const SCHEDULED_JOBS = [
+    { name: 'sync-accounts', cron: '* * * * *', run: syncAccountsAndLog },
+    { name: 'prune-sessions', cron: '*/10 * * * *', run: pruneSessionsAndAttempts },
+    { name: 'reminder-scan', cron: '*/5 * * * *', run: enqueueDueReminders },
+];

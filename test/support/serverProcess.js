@@ -1,0 +1,79 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { TEST_ENV } from './testServer.js';
+import { waitUntil } from './waitUntil.js';
+
+export const REPOSITORY_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+
+export async function findFreePort() {
+    const listener = createServer().listen(0, '127.0.0.1');
+    await once(listener, 'listening');
+    const { port } = listener.address();
+    await once(listener.close(), 'close');
+    return port;
+}
+
+/** Returns the variables of a production server that uses `databaseUrl` and the loopback `crm`. */
+export function buildProductionEnv(databaseUrl, crm) {
+    return { ...TEST_ENV, DATABASE_URL: databaseUrl, CRM_URL: crm.url, CRM_API_KEY: crm.apiKey, LOG_LEVEL: 'info' };
+}
+
+/** Runs a Node script with only `env` and pg's own variables. `output` grows; `exitCode` is a promise. */
+export function spawnScript(scriptPath, env, directory = REPOSITORY_DIRECTORY) {
+    const inheritedEnv = Object.fromEntries(Object.entries(process.env).filter(([name]) => /^(PG|HOME$)/.test(name)));
+    // The working directory has no .env file, unlike a developer's repository root.
+    const child = spawn(process.execPath, [join(directory, scriptPath)], {
+        cwd: import.meta.dirname,
+        env: { ...inheritedEnv, ...env },
+    });
+    const script = { child, output: '', exitCode: once(child, 'close').then(([code]) => code) };
+    for (const stream of [child.stdout, child.stderr]) {
+        stream.setEncoding('utf8').on('data', (text) => {
+            script.output += text;
+        });
+    }
+    return script;
+}
+
+/** Runs a Node script to its end, and returns `{ exitCode, output }`. */
+export async function runScript(scriptPath, env) {
+    const script = spawnScript(scriptPath, env);
+    return { exitCode: await script.exitCode, output: script.output };
+}
+
+/** Starts the production entry point on a free port. `stop()` sends SIGTERM and resolves to the exit code. */
+export async function startServerProcess(env, directory) {
+    const port = await findFreePort();
+    const url = `http://127.0.0.1:${port}`;
+    const script = spawnScript('server/src/main.js', { ...env, PORT: String(port) }, directory);
+
+    function stop() {
+        script.child.kill('SIGTERM');
+        return script.exitCode;
+    }
+
+    /** Has the signature and the result of a test server's `request`. */
+    async function request(member, method, path, { body, query } = {}) {
+        const response = await fetch(`${url}${path}?${new URLSearchParams(query)}`, {
+            method,
+            headers: { 'content-type': 'application/json', ...(member && { authorization: `Bearer ${member.token}` }) },
+            body: body && JSON.stringify(body),
+        });
+        const text = await response.text();
+        return {
+            status: response.status,
+            headers: Object.fromEntries(response.headers),
+            body: text ? JSON.parse(text) : null,
+        };
+    }
+
+    const isListening = () => script.output.includes(`Server listening at ${url}`);
+    await waitUntil(() => isListening() || script.child.exitCode !== null, { timeoutMs: 60_000 }).catch(stop);
+    if (!isListening()) {
+        throw new Error(`The server did not start:\n${script.output}`);
+    }
+    return Object.assign(script, { url, request, stop });
+}
