@@ -13,6 +13,7 @@ export const FIELD_ERROR_CODES = [
     'mutually_exclusive',
     'member_unavailable',
     'project_not_found',
+    'name_taken',
     'due_not_after_start',
     'end_not_after_start',
     'duration_too_long',
