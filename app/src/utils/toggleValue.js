@@ -1,0 +1,4 @@
+/** Returns a copy of `values` with `value` removed if present, otherwise appended. */
+export function toggleValue(values, value) {
+    return values.includes(value) ? values.filter((item) => item !== value) : [...values, value];
+}
