@@ -23,6 +23,7 @@ export async function findRecord(database, { memberId, key }) {
     return rows[0] ?? null;
 }
 
-export async function deleteExpiredIdempotencyRecords(database, now) {
-    await database.query(sql`DELETE FROM idempotency_records WHERE created_at < ${subHours(now, RETENTION_HOURS)}`);
+export async function pruneIdempotencyRecords({ pool, clock }) {
+    const cutoff = subHours(clock.now(), RETENTION_HOURS);
+    await pool.query(sql`DELETE FROM idempotency_records WHERE created_at < ${cutoff}`);
 }

@@ -1,4 +1,5 @@
 import { pruneSessionsAndAttempts } from '../auth/service.js';
+import { pruneIdempotencyRecords } from '../idempotency/repository.js';
 import { syncAccountsAndLog } from '../members/accountSync.js';
 import { enqueueDueReminders } from '../reminders/scan.js';
 
@@ -6,5 +7,6 @@ import { enqueueDueReminders } from '../reminders/scan.js';
 export const SCHEDULED_JOBS = [
     { name: 'sync-accounts', cron: '* * * * *', run: syncAccountsAndLog },
     { name: 'prune-sessions', cron: '*/10 * * * *', run: pruneSessionsAndAttempts },
+    { name: 'prune-idempotency-records', cron: '*/10 * * * *', run: pruneIdempotencyRecords },
     { name: 'reminder-scan', cron: '*/5 * * * *', run: enqueueDueReminders },
 ];
