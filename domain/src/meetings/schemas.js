@@ -49,7 +49,7 @@ export const meetingPatchSchema = editableFieldsSchema
 
 /** The rules that a request alone cannot decide, checked on the meeting that it results in. */
 export const meetingInvariantsSchema = z
-    .object({ ...timeRangeShape, attendee_ids: buildIdListSchema({ maxCount: MAX_ATTENDEE_COUNT }) })
+    .object({ ...timeRangeShape, attendee_ids: z.array(z.string()).max(MAX_ATTENDEE_COUNT, 'too_many') })
     .check(...timeRangeRules);
 
 export const attendeeResponseSchema = z.strictObject({

@@ -98,8 +98,11 @@ export function findMeetingPatchError(meeting, patch, now) {
     return fieldErrors && { code: 'validation_failed', fieldErrors };
 }
 
-/** Returns the meeting with the `response` of one attendee. A response does not advance `updated_at`. */
+/** Returns the meeting with one attendee's `response`, or `meeting` itself if it has it. `updated_at` stays. */
 export function applyMeetingResponse(meeting, memberId, response) {
+    if (meeting.attendees.some((attendee) => attendee.member_id === memberId && attendee.response === response)) {
+        return meeting;
+    }
     const attendees = meeting.attendees.map((attendee) =>
         attendee.member_id === memberId ? { ...attendee, response } : attendee,
     );
