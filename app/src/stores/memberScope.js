@@ -5,6 +5,7 @@ import { DEFAULT_QUERY_OPTIONS } from './cache/queryOptions.js';
 import { createMemberStorage } from './memberStorage.js';
 import { ignoreError } from './scheduling.js';
 import { restoreSettingsStore } from './storedSettings.js';
+import { dismissToast } from './toastStore.js';
 import { buildEditAgainRequest } from './writes/drafts.js';
 import { discardWrite } from './writes/queueTransitions.js';
 import { createReplayer } from './writes/replayer.js';
@@ -35,6 +36,7 @@ export async function openMemberScope({ memberId, getMember, apiClient, storage,
 
     async function discardQueuedWrite(write) {
         await writeQueue.commitChange((queue) => discardWrite(queue, write));
+        dismissToast(write.id);
         replayer.resumeReplay();
     }
 

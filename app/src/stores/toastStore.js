@@ -2,14 +2,14 @@ import { create } from 'zustand';
 
 let nextToastId = 1;
 
-/** `toasts` is `[{ id, message, actionLabel?, onAction? }]`, oldest first. */
+/** `toasts` is `[{ id, message, actionLabel?, onAction?, isPersistent? }]`, oldest first. */
 export const useToastStore = create(() => ({ toasts: [] }));
 
 /** Adds a toast, unless it has no action and one with the same message is already waiting. */
 export function enqueueToast(toast) {
     const { toasts } = useToastStore.getState();
     if (toast.onAction || !toasts.some(({ message }) => message === toast.message)) {
-        useToastStore.setState({ toasts: [...toasts, { ...toast, id: nextToastId++ }] });
+        useToastStore.setState({ toasts: [...toasts, { id: nextToastId++, ...toast }] });
     }
 }
 

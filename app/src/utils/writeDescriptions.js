@@ -1,4 +1,5 @@
 import { describeError } from './errorMessages.js';
+import { formatQuantity } from './textFormats.js';
 
 const MAX_TOAST_TITLE_LENGTH = 40;
 
@@ -11,7 +12,7 @@ const ACTION_PHRASES = {
 };
 
 export function formatChangeCount(changeCount) {
-    return changeCount === 1 ? '1 change' : `${changeCount} changes`;
+    return formatQuantity(changeCount, 'change');
 }
 
 /** Names a queued write, as in `Comment on “Order tiles”`. */

@@ -1,13 +1,13 @@
 import { sendWrite } from '../../api/items.js';
 import { isRejection } from '../../api/RequestError.js';
-import { computeBackoffMs } from '../scheduling.js';
+import { computeBackoffMs, createSerialExecutor } from '../scheduling.js';
 
 const MAX_BACKOFF_MS = 30_000;
 const MAX_RETRY_AFTER_MS = 60 * 60 * 1000;
 
 /** Sends the queued writes in order, one at a time. A write that fails without being rejected is retried for ever. */
 export function createReplayer({ apiClient, queueStore, outcomeHandlers }) {
-    let isRunning = false;
+    const runSerially = createSerialExecutor();
     let isStopped = false;
     let failureCount = 0;
     let retryTimer = null;
@@ -40,6 +40,9 @@ export function createReplayer({ apiClient, queueStore, outcomeHandlers }) {
             return false;
         }
         failureCount = 0;
+        if (queueStore.getState().lastFailure) {
+            queueStore.setState({ lastFailure: null });
+        }
         await (error ? outcomeHandlers.handleRejection(write, error) : outcomeHandlers.handleSuccess(write, result));
         return true;
     }
@@ -48,28 +51,26 @@ export function createReplayer({ apiClient, queueStore, outcomeHandlers }) {
         return isStopped || retryTimer !== null ? undefined : queueStore.getState().writes[0];
     }
 
-    /** Starts sending, unless a request is in flight or a retry is scheduled. */
-    async function startReplay() {
-        if (isRunning) {
-            return;
-        }
-        isRunning = true;
+    async function sendQueuedWrites() {
         let hasSettledWrite = false;
-        try {
-            for (let write = findSendableWrite(); write; write = findSendableWrite()) {
-                hasSettledWrite = (await attemptWrite(write)) || hasSettledWrite;
-            }
-        } finally {
-            isRunning = false;
+        for (let write = findSendableWrite(); write; write = findSendableWrite()) {
+            hasSettledWrite = (await attemptWrite(write)) || hasSettledWrite;
         }
         if (hasSettledWrite && !isStopped) {
             outcomeHandlers.handleReplayEnd();
         }
     }
 
-    function retryNow() {
+    /** Sends the queued writes, unless a retry is scheduled. Resolves when none is left or one has failed. */
+    function startReplay() {
+        return runSerially(sendQueuedWrites);
+    }
+
+    /** Resolves to the queue's `lastFailure`, which is null once a write has been answered. */
+    async function retryNow() {
         cancelRetry();
-        return startReplay();
+        await startReplay();
+        return queueStore.getState().lastFailure;
     }
 
     /** Skips the rest of the backoff, but not of a delay that the server asked for with Retry-After. */

@@ -33,8 +33,10 @@ export function createOutcomeHandlers({ memberId, queryClient, itemCache, writeQ
 
     function reportRejection(rejectedWrite, dependentCount) {
         const message = describeRejectedWrite(rejectedWrite, dependentCount);
-        const action = { actionLabel: 'Edit again', onAction: () => editAgain(rejectedWrite) };
-        enqueueToast(listTypedTexts(rejectedWrite).length > 0 ? { message, ...action } : { message });
+        const action = { isPersistent: true, actionLabel: 'Edit again', onAction: () => editAgain(rejectedWrite) };
+        enqueueToast(
+            listTypedTexts(rejectedWrite).length > 0 ? { id: rejectedWrite.id, message, ...action } : { message },
+        );
     }
 
     function handleRejection(write, error) {
