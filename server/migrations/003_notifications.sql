@@ -35,7 +35,7 @@ CREATE TABLE devices (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     member_id uuid NOT NULL REFERENCES members,
     -- The session that registered the device: sign-out, expiry and deactivation delete it, and so the device.
-    session_id uuid REFERENCES sessions ON DELETE CASCADE,
+    session_id uuid NOT NULL REFERENCES sessions ON DELETE CASCADE,
     push_token text NOT NULL UNIQUE,
     platform text NOT NULL CHECK (platform IN ('ios', 'android')),
     updated_at timestamptz(3) NOT NULL DEFAULT now()

@@ -10,3 +10,8 @@ export function createSenders(config) {
         smsSender: config.sms && createSmsGatewaySender(config.sms),
     };
 }
+
+/** Returns `{ push, email, sms }`, each true if that channel has a sender. */
+export function getConfiguredChannels({ pushSender, emailSender, smsSender }) {
+    return { push: Boolean(pushSender), email: Boolean(emailSender), sms: Boolean(smsSender) };
+}

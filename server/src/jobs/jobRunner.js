@@ -1,6 +1,5 @@
-import { DELIVERY_JOBS } from './deliveryJobs.js';
+import { runDeliveryWorkers } from './deliveryWorkers.js';
 import { createBoss, startBoss } from './jobQueue.js';
-import { runQueueWorker } from './queueWorker.js';
 import { SCHEDULED_JOBS } from './scheduledJobs.js';
 
 // Shorter than pg-boss's defaults: a scheduled job starts within seconds, and a crashed job is detected sooner.
@@ -24,7 +23,7 @@ export async function jobRunner(server, { scheduledJobs = SCHEDULED_JOBS }) {
     const boss = createBoss(server.pool, { ...BOSS_OPTIONS, schedule: scheduledJobs.length > 0 });
     boss.on('error', (error) => server.log.error({ err: error }, 'pg-boss operation failed'));
     const abortController = new AbortController();
-    let workers = [];
+    let workersStopped;
 
     server.addHook('onReady', async () => {
         // The "short" policy keeps at most one occurrence waiting.
@@ -33,20 +32,12 @@ export async function jobRunner(server, { scheduledJobs = SCHEDULED_JOBS }) {
         for (const job of scheduledJobs) {
             await scheduleJob(server, boss, job);
         }
-        workers = DELIVERY_JOBS.map(({ name, run }) =>
-            runQueueWorker({
-                boss,
-                queueName: name,
-                handleJob: (data) => run(server, data),
-                log: server.log,
-                signal: abortController.signal,
-            }),
-        );
+        workersStopped = runDeliveryWorkers(server, boss, abortController.signal);
     });
 
     server.addHook('onClose', async () => {
         abortController.abort();
-        await Promise.all(workers);
+        await workersStopped;
         await boss.stop();
     });
 }

@@ -32,3 +32,37 @@ export async function findPushableNotification(client, notificationId) {
         WHERE notifications.id = ${notificationId} AND NOT read AND 'push' = ANY(channels)`);
     return rows[0];
 }
+
+/** Lists up to `rowLimit` notifications, newest first, after `cursorKey`: `[created_at, sequence_number]` or null. */
+export async function listNotifications(client, memberId, cursorKey, rowLimit) {
+    const cursorCondition = cursorKey
+        ? sql`(created_at, sequence_number) < (${cursorKey[0]}, ${cursorKey[1]})`
+        : sql`true`;
+    const { rows } = await client.query(sql`
+        SELECT id, member_id, kind, target_type, target_id, title, body, read, created_at, sequence_number
+        FROM notifications
+        WHERE member_id = ${memberId} AND ${cursorCondition}
+        ORDER BY created_at DESC, sequence_number DESC
+        LIMIT ${rowLimit}`);
+    return rows;
+}
+
+export async function countUnreadNotifications(client, memberId) {
+    const { rows } = await client.query(sql`
+        SELECT count(*) FROM notifications WHERE member_id = ${memberId} AND NOT read`);
+    return rows[0].count;
+}
+
+/** Resolves to whether `memberId` has that notification. */
+export async function markNotificationRead(client, memberId, notificationId) {
+    const { rowCount } = await client.query(sql`
+        UPDATE notifications SET read = true WHERE id = ${notificationId} AND member_id = ${memberId}`);
+    return rowCount > 0;
+}
+
+/** Marks the notifications created up to and including `latestCreatedAt`, or all of them when it is nullish. */
+export async function markNotificationsReadUpTo(client, memberId, latestCreatedAt) {
+    await client.query(sql`
+        UPDATE notifications SET read = true
+        WHERE member_id = ${memberId} AND NOT read AND created_at <= ${latestCreatedAt ?? 'infinity'}`);
+}

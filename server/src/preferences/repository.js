@@ -28,16 +28,17 @@ export async function findPreferences(client, memberId) {
     return rows[0] ?? DEFAULT_PREFERENCES;
 }
 
-/** Stores the fields that `changes` has, keeps the others, and resolves to the resulting preferences. */
-export async function updatePreferences(client, memberId, changes) {
-    const { push, email, sms, lead_minutes, timezone } = { ...DEFAULT_PREFERENCES, ...changes };
+/** Stores and returns the preferences. An undefined `timezone` keeps the stored one. */
+export async function upsertPreferences(client, memberId, { push, email, sms, lead_minutes, timezone }) {
     const { rows } = await client.query(sql`
         INSERT INTO preferences (member_id, push, email, sms, lead_minutes, timezone)
         VALUES (${memberId}, ${push}, ${email}, ${sms}, ${lead_minutes}, ${timezone})
-        ON CONFLICT (member_id) DO UPDATE SET (push, email, sms, lead_minutes, timezone) = (
-            SELECT push, email, sms, lead_minutes, timezone
-            FROM jsonb_populate_record(preferences, ${JSON.stringify(changes)})
-        )
+        ON CONFLICT (member_id) DO UPDATE SET
+            push = excluded.push,
+            email = excluded.email,
+            sms = excluded.sms,
+            lead_minutes = excluded.lead_minutes,
+            timezone = CASE WHEN ${timezone === undefined} THEN preferences.timezone ELSE excluded.timezone END
         RETURNING push, email, sms, lead_minutes, timezone`);
     return rows[0];
 }

@@ -1,0 +1,26 @@
+import { runDeliveryWorkers } from '@crewdue/server/jobs/deliveryWorkers';
+import { createBoss } from '@crewdue/server/jobs/jobQueue';
+import { waitUntil } from './waitUntil.js';
+
+/** Runs the real delivery workers of `testServer` until no job is running or ready to run. */
+export async function drainDeliveryQueues({ server, pool }) {
+    const abortController = new AbortController();
+    const workersStopped = runDeliveryWorkers(server, createBoss(pool), abortController.signal);
+    try {
+        await waitUntil(async () => {
+            const { rowCount } = await pool.query(
+                `SELECT FROM pgboss.job WHERE state IN ('created', 'retry', 'active') AND start_after <= now()`,
+            );
+            return rowCount === 0;
+        });
+    } finally {
+        abortController.abort();
+        await workersStopped;
+    }
+}
+
+/** Advances the injected clock and, since pg-boss reads the database's clock, the start time of each waiting job. */
+export async function advanceTime({ clock, pool }, durationMs) {
+    clock.advance(durationMs);
+    await pool.query(`UPDATE pgboss.job SET start_after = start_after - $1 * interval '1 ms'`, [durationMs]);
+}
