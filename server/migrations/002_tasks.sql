@@ -1,3 +1,6 @@
+-- A trusted extension: the database's owner can create it without being a superuser.
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+
 -- The text functions name their collation and their white space, so no result depends on the database's locale.
 CREATE FUNCTION collapse_whitespace(input text) RETURNS text
     LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
@@ -71,6 +74,9 @@ CREATE INDEX tasks_completed_idx ON tasks (org_id, completed_at) WHERE NOT delet
 CREATE INDEX tasks_assignee_idx ON tasks USING gin (assignee_ids) WITH (fastupdate = off) WHERE NOT deleted;
 CREATE INDEX tasks_creator_idx ON tasks (creator_id, state) WHERE NOT deleted;
 CREATE INDEX tasks_project_idx ON tasks (project_id, state) WHERE NOT deleted;
+-- Every search scans the pending list, so it is limited to 256 kB instead of the default 4 MB.
+CREATE INDEX tasks_search_idx ON tasks USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 256)
+    WHERE NOT deleted;
 
 CREATE TABLE task_assignees (
     task_id uuid NOT NULL REFERENCES tasks ON DELETE CASCADE,
@@ -79,11 +85,19 @@ CREATE TABLE task_assignees (
 );
 
 CREATE FUNCTION copy_assignee_ids() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+    stale_task_ids uuid[] := ARRAY(
+        SELECT id FROM tasks
+        WHERE id = ANY (ARRAY(SELECT task_id FROM changed_rows))
+            AND assignee_ids <> ARRAY(SELECT member_id FROM task_assignees WHERE task_id = tasks.id ORDER BY member_id)
+    );
 BEGIN
-    UPDATE tasks
-    SET assignee_ids = ARRAY(SELECT member_id FROM task_assignees WHERE task_id = tasks.id ORDER BY member_id)
-    WHERE id = ANY (ARRAY(SELECT task_id FROM changed_rows))
-        AND assignee_ids <> ARRAY(SELECT member_id FROM task_assignees WHERE task_id = tasks.id ORDER BY member_id);
+    -- The server writes both copies in one statement, so only a change made by hand or by an import updates a task.
+    IF cardinality(stale_task_ids) > 0 THEN
+        UPDATE tasks
+        SET assignee_ids = ARRAY(SELECT member_id FROM task_assignees WHERE task_id = tasks.id ORDER BY member_id)
+        WHERE id = ANY (stale_task_ids);
+    END IF;
     RETURN NULL;
 END
 $$;

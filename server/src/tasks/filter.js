@@ -59,17 +59,21 @@ export function listSetParameters(filter) {
     return Object.keys(PARAMETER_CONDITIONS).filter((parameter) => isFilterValueSet(filter[parameter]));
 }
 
+/** The default is the widest scope that `actor` may use, which holds exactly the tasks that `actor` can open. */
+export function resolveScope(actor, filter) {
+    const scope = filter.scope ?? (canUseTaskScope(actor, 'all') ? 'all' : 'own');
+    if (!canUseTaskScope(actor, scope)) {
+        throw new ForbiddenError(`Member ${actor.id} may not use scope "${scope}"`);
+    }
+    return scope;
+}
+
 /**
  * Returns the condition on `tasks` that selects the tasks that `actor` can open and `filter` matches: the SQL form of
  * `matchesTaskFilter`. Lists, single tasks and progress all use it, so they cannot disagree.
  */
 export function buildTaskCondition(actor, filter = {}, now = undefined) {
-    // Visibility is the widest scope that the actor may use: each other scope is a subset of it.
-    const scope = filter.scope ?? (canUseTaskScope(actor, 'all') ? 'all' : 'own');
-    if (!canUseTaskScope(actor, scope)) {
-        throw new ForbiddenError(`Member ${actor.id} may not use scope "${scope}"`);
-    }
-    const scopedFilter = { ...filter, scope };
+    const scopedFilter = { ...filter, scope: resolveScope(actor, filter) };
     const conditions = listSetParameters(scopedFilter).map((parameter) =>
         PARAMETER_CONDITIONS[parameter](scopedFilter[parameter], { actor, now }),
     );

@@ -3,7 +3,7 @@ import { timestampSchema, uuidSchema } from '@crewdue/domain/validation/fields';
 import { z } from 'zod';
 import { sql, withCustomPlan } from '../database/sql.js';
 import { buildPage, decodeCursor } from '../paging/keyset.js';
-import { IS_TASK_CLOSED, IS_TASK_OPEN, buildTaskCondition, listSetParameters } from './filter.js';
+import { IS_TASK_CLOSED, IS_TASK_OPEN, buildTaskCondition, listSetParameters, resolveScope } from './filter.js';
 import { TASK_COLUMNS } from './repository.js';
 
 const sortKeySchema = z.union([
@@ -53,6 +53,16 @@ function selectSections(filter, parameters, sortKey) {
     );
 }
 
+/**
+ * The planner assumes that matches are spread evenly over a section's order, and so tends to scan that order until the
+ * page is full. That reads most of the table for a member with few tasks, or for the closed tasks of a past period.
+ */
+function shouldFilterBeforeSorting(section, actor, filter, now) {
+    const isAboutOneMember = resolveScope(actor, filter) !== 'all' || Boolean(filter.assignee_id ?? filter.creator_id);
+    const isPastPeriod = [filter.due_to, filter.completed_to].some((end) => end && Date.parse(end) < now.getTime());
+    return isAboutOneMember || (section.name === 'closed' && isPastPeriod);
+}
+
 export async function listTasks(database, actor, { limit, cursor, ...filter }, now) {
     const condition = buildTaskCondition(actor, filter, now);
     const sortKey = decodeCursor(cursor, sortKeySchema);
@@ -62,15 +72,15 @@ export async function listTasks(database, actor, { limit, cursor, ...filter }, n
     const tasks = [];
     for (const section of selectSections(filter, parameters, sortKey)) {
         const keysetCondition = sortKey?.[0] === section.name ? section.buildKeysetCondition(sortKey) : sql`true`;
+        const optimisationFence = shouldFilterBeforeSorting(section, actor, filter, now) ? sql`OFFSET 0` : sql``;
         const statement = sql`
-            SELECT ${TASK_COLUMNS}
-            FROM (
-                SELECT * FROM tasks
-                WHERE ${condition} AND ${section.condition} AND ${keysetCondition}
-                ORDER BY ${section.order}
-                LIMIT ${limit + 1 - tasks.length}
-            ) AS page
-            ORDER BY ${section.order}`;
+            WITH matches AS (
+                SELECT * FROM tasks WHERE ${condition} AND ${section.condition} AND ${keysetCondition}
+                ${optimisationFence}
+            ), page AS (
+                SELECT * FROM matches ORDER BY ${section.order} LIMIT ${limit + 1 - tasks.length}
+            )
+            SELECT ${TASK_COLUMNS} FROM page ORDER BY ${section.order}`;
         const { rows } = await database.query(isPrepared ? statement : withCustomPlan(statement));
         tasks.push(...rows);
         if (tasks.length > limit) {
