@@ -18,11 +18,7 @@ const platformModules = {
     DateTimePicker,
 };
 
-/** The app at phone width, with the browser's stand-ins for the phone's platform modules. */
+/** The app with the browser's stand-ins for the phone's platform modules. */
 export function BrowserApp() {
-    return (
-        <div className="phone-viewport">
-            <App platformModules={platformModules} />
-        </div>
-    );
+    return <App platformModules={platformModules} />;
 }

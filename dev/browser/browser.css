@@ -1,18 +1,12 @@
 :root {
     color-scheme: light dark;
-}
-
-body {
     background: light-dark(#dfe6ee, #05080f);
 }
 
-.phone-viewport {
-    display: flex;
-    flex-direction: column;
-    width: 100%;
+/* The body is the phone's screen. Containment also confines the fixed-position modals that are appended to it. */
+body {
     max-width: 430px;
-    margin: 0 auto;
-    /* Clips screens that slide in, and makes this the containing block of fixed-position overlays. */
+    margin-inline: auto !important;
     contain: paint;
     box-shadow: 0 0 40px rgb(15 23 42 / 18%);
 }
