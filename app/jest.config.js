@@ -12,16 +12,9 @@ function defineProject(platform) {
         preset: `jest-expo/${platform}`,
         displayName: platform,
         testMatch: ['<rootDir>/**/*.test.{js,jsx}'],
+        // NAME.ios.test.jsx and NAME.android.test.jsx run on that platform only.
+        testPathIgnorePatterns: [`\\.(?!${platform})(ios|android)\\.test\\.`],
         setupFilesAfterEnv: ['<rootDir>/jest/setup.js'],
-        transform: {
-            '\\.[jt]sx?$': [
-                'babel-jest',
-                {
-                    presets: [require.resolve('expo/internal/babel-preset')],
-                    caller: { name: 'metro', bundler: 'metro', platform },
-                },
-            ],
-        },
         transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
             pattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGES.join('|')}|`),
         ),

@@ -1,4 +1,5 @@
 // Replaces native modules with the mocks that their libraries ship. jest-expo mocks the Expo modules.
+import { NativeModules } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
@@ -12,3 +13,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
     jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock.js'),
 );
+
+// The date and time picker requires these modules at import on Android, and ships no mock of them.
+for (const moduleName of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker']) {
+    NativeModules[moduleName] = { open: jest.fn(), dismiss: jest.fn() };
+}
