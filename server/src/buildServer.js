@@ -26,10 +26,14 @@ export function buildServer({ pool, config, accountDirectory, pushSender, emailS
     const server = Fastify({
         bodyLimit: BODY_LIMIT_BYTES,
         requestTimeout: REQUEST_TIMEOUT_MS,
+        // Node swaps the two timeouts if this one, by default 60 s, is the longer.
+        http: { headersTimeout: REQUEST_TIMEOUT_MS, connectionsCheckingInterval: 1_000 },
         trustProxy: config.trustProxy,
         logger: buildLoggerOptions(config.logLevel),
         logController: new RequestLogController(),
-        frameworkErrors: handleError,
+        // No hook runs for a URL that the router cannot parse.
+        frameworkErrors: (error, request, reply) =>
+            setSecurityHeaders(request, reply, () => handleError(error, request, reply)),
         clientErrorHandler: handleClientError,
         // A request that reaches an open connection during shutdown is still served.
         return503OnClosing: false,

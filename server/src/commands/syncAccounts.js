@@ -16,7 +16,7 @@ await runCommand(async () => {
             clock: systemClock,
         });
         console.log(
-            `Synced ${counts.accountCount} accounts: ${counts.createdCount} created, ` +
+            `Accounts synced: ${counts.accountCount} listed, ${counts.createdCount} created, ` +
                 `${counts.updatedCount} updated, ${counts.deactivatedCount} deactivated`,
         );
     } catch (error) {

@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
 import pg from 'pg';
 import { CommandError } from '../runCommand.js';
-import { CONNECTION_TIMEOUT_MS } from './pool.js';
+import { CONNECTION_TIMEOUT_MS, ignoreConnectionError } from './pool.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 const MINIMUM_MAJOR_VERSION = 15;
@@ -23,6 +23,7 @@ async function assertDatabaseIsSupported(client) {
 export async function migrateDatabase(databaseUrl) {
     // Not a pooled client: a migration may outlast the pool's statement timeout.
     const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+    client.on('error', ignoreConnectionError);
     try {
         await client.connect();
         await assertDatabaseIsSupported(client);

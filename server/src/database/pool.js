@@ -29,9 +29,8 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, parseTimestamp);
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
-// An `error` event without a listener would end the process. The affected queries reject with the same error, and the
-// pool discards the client.
-function ignoreConnectionError() {}
+// An `error` event without a listener would end the process. The affected queries reject with the same error.
+export function ignoreConnectionError() {}
 
 /** Creates a pool of pipelined connections that returns timestamptz as ISO strings and int8 as numbers. */
 export function createPool(databaseUrl, poolOptions) {

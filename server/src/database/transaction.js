@@ -13,33 +13,47 @@ const ROLLBACK = sql`ROLLBACK`;
  */
 export async function withTransaction(pool, work) {
     const client = await pool.connect();
+    let isOpen = true;
     let enqueuedStatementError;
-    const transaction = {
-        query: (statement, values) => client.query(statement, values),
-        enqueue(statement) {
-            client.query(statement, (error) => {
-                enqueuedStatementError ??= error;
-            });
-        },
-    };
 
-    let rollbackError;
+    function query(...queryArguments) {
+        // One branch of a Promise.all can outlive a failed one, and must not write after the rollback.
+        if (!isOpen) {
+            throw new Error('The transaction has already ended');
+        }
+        return client.query(...queryArguments);
+    }
+
+    function enqueue(statement) {
+        query(statement, (error) => {
+            enqueuedStatementError ??= error;
+        });
+    }
+
+    function endTransaction(statement) {
+        isOpen = false;
+        return client.query(statement);
+    }
+
+    let mustDiscardClient = false;
     try {
-        transaction.enqueue(BEGIN);
-        const result = await work(transaction);
+        enqueue(BEGIN);
+        const result = await work({ query, enqueue });
         // PostgreSQL answers the COMMIT of a failed transaction with ROLLBACK instead of an error.
-        if (enqueuedStatementError || (await client.query(COMMIT)).command !== 'COMMIT') {
+        if (enqueuedStatementError || (await endTransaction(COMMIT)).command !== 'COMMIT') {
             throw new Error('The transaction was rolled back because one of its statements failed');
         }
         return result;
     } catch (error) {
         const firstError = enqueuedStatementError ?? error;
-        await client.query(ROLLBACK).catch((queryError) => {
-            rollbackError = queryError;
+        // When pg cannot serialise a parameter, it closes the prepared statement but keeps using its name.
+        mustDiscardClient = firstError instanceof TypeError;
+        await endTransaction(ROLLBACK).catch(() => {
+            mustDiscardClient = true;
         });
         throw firstError;
     } finally {
-        client.release(rollbackError);
+        client.release(mustDiscardClient);
     }
 }
 
