@@ -3,16 +3,16 @@ import { createBoss } from '@crewdue/server/jobs/jobQueue';
 import { waitUntil } from './waitUntil.js';
 
 /** Runs the real delivery workers of `testServer` until no job is running or ready to run. */
-export async function drainDeliveryQueues({ server, pool }) {
+export async function drainDeliveryQueues({ server, pool }, waitOptions) {
     const abortController = new AbortController();
     const workersStopped = runDeliveryWorkers(server, createBoss(pool), abortController.signal);
     try {
         await waitUntil(async () => {
             const { rowCount } = await pool.query(
-                `SELECT FROM pgboss.job WHERE state IN ('created', 'retry', 'active') AND start_after <= now()`,
+                `SELECT FROM pgboss.job WHERE state IN ('created', 'retry', 'active') AND start_after <= now() LIMIT 1`,
             );
             return rowCount === 0;
-        });
+        }, waitOptions);
     } finally {
         abortController.abort();
         await workersStopped;

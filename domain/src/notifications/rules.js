@@ -12,3 +12,5 @@ export const NOTIFICATION_KINDS = [
 
 /** A failed send is retried twice. */
 export const MAX_DELIVERY_ATTEMPTS = 3;
+
+export const TARGET_TYPES = ['task', 'meeting'];

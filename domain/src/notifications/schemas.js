@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { buildEnumSchema, buildTextSchema, pageQueryShape, timestampSchema } from '../validation/fields.js';
 import { buildPageSchema, responseIdSchema, responseTimestampSchema } from '../validation/responses.js';
-import { NOTIFICATION_KINDS } from './rules.js';
+import { NOTIFICATION_KINDS, TARGET_TYPES } from './rules.js';
 
 // APNs and FCM tokens have under 200 characters.
 const MAX_PUSH_TOKEN_LENGTH = 512;
@@ -19,7 +19,7 @@ const notificationSchema = z.object({
     id: responseIdSchema,
     member_id: responseIdSchema,
     kind: z.enum(NOTIFICATION_KINDS),
-    target_type: z.enum(['task', 'meeting']),
+    target_type: z.enum(TARGET_TYPES),
     target_id: responseIdSchema,
     title: z.string(),
     body: z.string(),

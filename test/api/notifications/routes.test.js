@@ -6,7 +6,12 @@ import { advanceTime, drainDeliveryQueues } from '../../support/deliveryJobs.js'
 import { insertMember } from '../../support/memberFixtures.js';
 import { createTask, requestComment, requestTaskEdit } from '../../support/taskFixtures.js';
 import { createTestServer } from '../../support/testServer.js';
-import { getNotificationPage, listPushes, registerDevice, savePreferences } from './fixtures.js';
+import {
+    getNotificationPage,
+    listPushes,
+    registerDevice,
+    savePreferences,
+} from '../../support/notificationFixtures.js';
 
 const RETRY_DELAY_MS = 5 * 60_000;
 

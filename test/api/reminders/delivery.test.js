@@ -3,10 +3,11 @@ import { once } from 'node:events';
 import { after, test } from 'node:test';
 import { enqueueDueReminders } from '@crewdue/server/reminders/scan';
 import { advanceTime, drainDeliveryQueues } from '../../support/deliveryJobs.js';
+import { sendMeetingPatch } from '../../support/meetingFixtures.js';
 import { requestStateChange, requestTaskEdit } from '../../support/taskFixtures.js';
 import { createTestServer } from '../../support/testServer.js';
 import { waitUntil } from '../../support/waitUntil.js';
-import { listEmails, listPushes, registerDevice, savePreferences } from '../notifications/fixtures.js';
+import { listEmails, listPushes, registerDevice, savePreferences } from '../../support/notificationFixtures.js';
 import {
     buildRelativeTimestamp,
     createMeetingStartingIn,
@@ -15,7 +16,6 @@ import {
     insertTaskDueIn,
     listReminderLogs,
     MINUTE_MS,
-    patchMeeting,
     runReminderCycle,
 } from './fixtures.js';
 
@@ -75,17 +75,17 @@ const INVALIDATING_CHANGES = [
     [
         'the meeting is cancelled',
         insertDueMeeting,
-        ({ meeting }) => patchMeeting(testServer, owner, meeting, { state: 'cancelled' }),
+        ({ meeting }) => sendMeetingPatch(testServer, owner, meeting, { state: 'cancelled' }),
     ],
     [
         'the meeting has moved',
         insertDueMeeting,
-        ({ meeting }) => patchMeeting(testServer, owner, meeting, { start_at: buildMovedTimestamp() }),
+        ({ meeting }) => sendMeetingPatch(testServer, owner, meeting, { start_at: buildMovedTimestamp() }),
     ],
     [
         'the attendee is removed',
         insertDueMeeting,
-        ({ meeting }) => patchMeeting(testServer, owner, meeting, { attendee_ids: [] }),
+        ({ meeting }) => sendMeetingPatch(testServer, owner, meeting, { attendee_ids: [] }),
     ],
 ];
 
@@ -131,7 +131,7 @@ test('a retry sends the title and the location as they are now', async (context)
     const { member, meeting } = await insertDueMeeting();
     await runReminderCycle(testServer);
     sendMock.restore();
-    await patchMeeting(testServer, owner, meeting, { title: 'Site walk', location: 'Room 7' });
+    await sendMeetingPatch(testServer, owner, meeting, { title: 'Site walk', location: 'Room 7' });
     await advanceTime(testServer, 5 * MINUTE_MS);
     await runReminderCycle(testServer);
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { enqueueDueReminders } from '@crewdue/server/reminders/scan';
 import { drainDeliveryQueues } from '../../support/deliveryJobs.js';
+import { insertMeeting } from '../../support/meetingFixtures.js';
 import { insertMember } from '../../support/memberFixtures.js';
 import { insertTask } from '../../support/taskFixtures.js';
 
@@ -28,18 +29,13 @@ export function insertTaskDueIn(testServer, member, offsetMs, fields) {
 }
 
 /** Creates a meeting that starts in `offsetMs`. */
-export async function createMeetingStartingIn(testServer, organiser, offsetMs, fields) {
-    const body = {
+export function createMeetingStartingIn(testServer, organiser, offsetMs, fields) {
+    return insertMeeting(testServer, organiser, {
         title: 'Handover',
         start_at: buildRelativeTimestamp(testServer, offsetMs),
         end_at: buildRelativeTimestamp(testServer, offsetMs + HOUR_MS),
         ...fields,
-    };
-    return (await testServer.request(organiser, 'POST', '/meetings', { body })).body;
-}
-
-export function patchMeeting(testServer, organiser, { id, updated_at }, fields) {
-    return testServer.request(organiser, 'PATCH', `/meetings/${id}`, { body: { updated_at, ...fields } });
+    });
 }
 
 export async function runReminderCycle(testServer) {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
+import { sendMeetingPatch, sendMeetingResponse } from '../../support/meetingFixtures.js';
 import { requestTaskEdit } from '../../support/taskFixtures.js';
 import { createTestServer } from '../../support/testServer.js';
 import {
@@ -8,7 +9,7 @@ import {
     listPushes,
     registerDevice,
     savePreferences,
-} from '../notifications/fixtures.js';
+} from '../../support/notificationFixtures.js';
 import {
     buildRelativeTimestamp,
     createMeetingStartingIn,
@@ -18,7 +19,6 @@ import {
     listReminderLogs,
     listReminderTitles,
     MINUTE_MS,
-    patchMeeting,
     runReminderCycle,
 } from './fixtures.js';
 
@@ -104,7 +104,9 @@ test('only open tasks and scheduled meetings remind', async () => {
         await insertTaskDueIn(testServer, member, offsetMs, { deleted: true });
     }
     for (const state of ['held', 'cancelled']) {
-        await patchMeeting(testServer, member, await createMeetingStartingIn(testServer, member, MINUTE_MS), { state });
+        await sendMeetingPatch(testServer, member, await createMeetingStartingIn(testServer, member, MINUTE_MS), {
+            state,
+        });
     }
     const meeting = await createMeetingStartingIn(testServer, member, MINUTE_MS);
     await request(member, 'DELETE', `/meetings/${meeting.id}`);
@@ -117,8 +119,8 @@ test('before_meeting goes to the organiser and to active attendees who have not 
     const [organiser, pending, accepted, declined, inactive] = members;
     const attendee_ids = [pending.id, accepted.id, declined.id, inactive.id];
     const meeting = await createMeetingStartingIn(testServer, organiser, MINUTE_MS, { attendee_ids });
-    await request(accepted, 'POST', `/meetings/${meeting.id}/response`, { body: { response: 'accepted' } });
-    await request(declined, 'POST', `/meetings/${meeting.id}/response`, { body: { response: 'declined' } });
+    await sendMeetingResponse(testServer, accepted, meeting, 'accepted');
+    await sendMeetingResponse(testServer, declined, meeting, 'declined');
     await pool.query('UPDATE members SET active = false WHERE id = $1', [inactive.id]);
     await runReminderCycle(testServer);
 
@@ -137,7 +139,9 @@ test('a moved task or meeting reminds again, and a renamed one does not', async 
     await requestTaskEdit(testServer, member, renamedTask, {
         due_at: buildRelativeTimestamp(testServer, 3 * MINUTE_MS),
     });
-    await patchMeeting(testServer, member, meeting, { start_at: buildRelativeTimestamp(testServer, 4 * MINUTE_MS) });
+    await sendMeetingPatch(testServer, member, meeting, {
+        start_at: buildRelativeTimestamp(testServer, 4 * MINUTE_MS),
+    });
     assert.deepEqual(await listTitlesAfterScan(member), ['Pump', 'Handover', 'Valve', 'Handover']);
     assert.equal(listEmails(testServer, member).length, 4);
 });

@@ -1,0 +1,3 @@
+export async function saveDevice(apiClient, device) {
+    await apiClient.put('/devices', device);
+}
