@@ -3,11 +3,16 @@ import { formatDayKey, getDayRange, listOverlappedDayKeys } from './days.js';
 
 const IMMINENT_START_MS = 5 * 60 * 1000;
 
-export const EMPTY_AGENDA = { meetings: [], tasks: [], meetingCount: 0, taskCount: 0 };
+const EMPTY_AGENDA = { meetings: [], tasks: [], meetingCount: 0, taskCount: 0 };
 
 /** Returns the response of `member`, or null for the organiser. */
 export function findMemberResponse(meeting, member) {
     return meeting.attendees.find((attendee) => attendee.member_id === member.id)?.response ?? null;
+}
+
+/** Returns whether `meeting` is scheduled and has not ended. */
+export function isMeetingUpcoming(meeting, now) {
+    return meeting.state === 'scheduled' && Date.parse(meeting.end_at) > now.getTime();
 }
 
 /** A cancelled or declined meeting stays in the day list, but gives no dot. */
@@ -42,15 +47,16 @@ export function buildAgendasByDay({ meetings, tasks }, member) {
     return agendasByDay;
 }
 
+export function getDayAgenda(agendasByDay, date) {
+    return agendasByDay.get(formatDayKey(date)) ?? EMPTY_AGENDA;
+}
+
 /** Returns the first scheduled meeting that `member` attends and that is under way or starts later today, or null. */
 export function findNextMeeting(meetings, member, now) {
     const dayEndAt = getDayRange(now).end_at;
     const candidates = meetings.filter(
         (meeting) =>
-            meeting.state === 'scheduled' &&
-            isAttendingMeeting(meeting, member) &&
-            meeting.end_at > now.toISOString() &&
-            meeting.start_at < dayEndAt,
+            isMeetingUpcoming(meeting, now) && isAttendingMeeting(meeting, member) && meeting.start_at < dayEndAt,
     );
     // A meeting that has begun or is about to takes precedence over a longer one that began earlier.
     const imminentMeetings = candidates

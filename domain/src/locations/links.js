@@ -22,6 +22,7 @@ function createJoinAction(linkText) {
 /** Returns `{ start, end, action }` for each HTTP(S) link of `text` that has a scheme, a `www.` prefix or a path. */
 export function findLinkRanges(text) {
     return Array.from(text.matchAll(CANDIDATE_RUN))
+        .filter((run) => /[.:]/.test(run[0]))
         .flatMap((run) =>
             find(run[0], 'url').map((link) => ({
                 start: run.index + link.start,

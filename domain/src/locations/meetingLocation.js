@@ -1,3 +1,4 @@
+import { isMeetingUpcoming } from '../calendar/agenda.js';
 import { findLinkRanges } from './links.js';
 import { parseLocation } from './parse.js';
 import { mentionsRemoteChannel } from './physicalText.js';
@@ -8,19 +9,28 @@ function findJoinActionInNotes(notes) {
     return actions.find((action) => mentionsRemoteChannel(action.label)) ?? actions[0];
 }
 
-/** Returns `parseLocation` of the meeting's location. If that has no link, a link in the notes becomes its Join. */
+/**
+ * Returns `parseLocation` of the meeting's location, plus the `fullText` to copy or share. If the location has no link,
+ * a link in the notes becomes its Join action.
+ */
 export function parseMeetingLocation({ location, notes }, phoneRegion) {
-    const parsedLocation = parseLocation(location, phoneRegion);
+    const parsedLocation = { ...parseLocation(location, phoneRegion), fullText: location ?? '' };
     const hasJoinAction = parsedLocation.actions.some((action) => action.type === 'join');
-    const fallbackAction = hasJoinAction ? undefined : findJoinActionInNotes(notes ?? '');
-    return fallbackAction
-        ? { ...parsedLocation, actions: [fallbackAction, ...parsedLocation.actions] }
-        : parsedLocation;
+    const joinAction = hasJoinAction ? undefined : findJoinActionInNotes(notes ?? '');
+    if (!joinAction) {
+        return parsedLocation;
+    }
+    return {
+        ...parsedLocation,
+        kind: parsedLocation.physicalText ? 'hybrid' : 'link',
+        actions: [joinAction, ...parsedLocation.actions],
+        fullText: `${parsedLocation.fullText}\n${joinAction.url}`.trim(),
+    };
 }
 
 /** Returns the location that the meeting moved from, or null once it has ended or if only the spelling changed. */
 export function findPreviousLocation(meeting, phoneRegion, now) {
-    if (!meeting.previous_location || meeting.state !== 'scheduled' || Date.parse(meeting.end_at) <= now.getTime()) {
+    if (!meeting.previous_location || !isMeetingUpcoming(meeting, now)) {
         return null;
     }
     const previous = parseLocation(meeting.previous_location, phoneRegion);

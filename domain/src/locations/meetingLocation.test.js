@@ -33,3 +33,14 @@ test('findPreviousLocation reports a move until the meeting ends', () => {
     assert.equal(findAt('2027-01-08T09:00:00.000Z', { location: 'room 4' }), null);
     assert.equal(findAt('2027-01-08T09:00:00.000Z', { location: 'Room 4 / meet.example.com/a' }), null);
 });
+
+test('a link from the notes is copied and shared with the location', () => {
+    const summaries = ['Room 4', null].map((location) => {
+        const { kind, fullText } = parseMeetingLocation({ location, notes: 'meet.example.com/a' }, null);
+        return [kind, fullText];
+    });
+    assert.deepEqual(summaries, [
+        ['hybrid', 'Room 4\nhttps://meet.example.com/a'],
+        ['link', 'https://meet.example.com/a'],
+    ]);
+});

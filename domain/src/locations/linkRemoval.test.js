@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { moveLinkToNotes } from './longLink.js';
+import { moveLinkToNotes, removeLinks } from './linkRemoval.js';
 
 const LINK = `https://meet.example.com/${'a'.repeat(220)}?context=%7b%22Tid%22%7d`;
 
@@ -25,4 +25,9 @@ test('moveLinkToNotes puts the link above existing notes, once', () => {
 
 test('moveLinkToNotes returns null for a location without a link', () => {
     assert.equal(moveLinkToNotes({ location: 'a'.repeat(201), notes: '' }), null);
+});
+
+test('removeLinks keeps everything but the links', () => {
+    assert.equal(removeLinks('Room 4 (Zoom: example.com/a), example.com/map, PIN 1234'), 'Room 4 (Zoom) / PIN 1234');
+    assert.equal(removeLinks('Booking.com HQ, +1 202-555-0100,,4321#'), 'Booking.com HQ, +1 202-555-0100,,4321#');
 });
