@@ -4,8 +4,11 @@ import { RequestError } from './RequestError.js';
 const REQUEST_TIMEOUT_MS = 15_000;
 const ERROR_CODE_PATTERN = /^[a-z]+(_[a-z]+)*$/;
 
+/** Every successful body of the API is an object with at least one of these fields. */
+const API_BODY_FIELDS = ['id', 'items', 'task', 'member', 'generated_at', 'lead_minutes'];
+
 function isApiSuccess({ status, headers, data }) {
-    return status === 204 ? !headers['content-type']?.includes('html') : typeof data === 'object' && data !== null;
+    return status === 204 ? !headers['content-type']?.includes('html') : API_BODY_FIELDS.some((field) => data?.[field]);
 }
 
 function isApiError(body) {
@@ -52,7 +55,7 @@ export function createApiClient({ httpConfig, connection, token, onUnauthenticat
 
     function verifyResponse(response) {
         if (!isApiSuccess(response)) {
-            throw new Error(`The ${response.status} response to ${response.config.url} is not from the API`);
+            throw new Error(`The ${response.status} response to ${response.config.url} has none of ${API_BODY_FIELDS}`);
         }
         connection.reportReachability(true);
         return response;

@@ -26,11 +26,7 @@ function buildWriteRoute({ targetType, targetId, action }) {
 }
 
 export async function listItemPage(apiClient, targetType, params, signal) {
-    const { data } = await apiClient.get(COLLECTION_PATHS[targetType], { params, signal });
-    if (!Array.isArray(data.items)) {
-        throw new RequestError('unreachable', `The response to ${COLLECTION_PATHS[targetType]} has no items`);
-    }
-    return data;
+    return (await apiClient.get(COLLECTION_PATHS[targetType], { params, signal })).data;
 }
 
 /** Returns every item that matches `filter` as a single page. */
@@ -48,9 +44,6 @@ export async function listAllItems(apiClient, targetType, filter, signal) {
 /** Returns `{ item, events }`. Only a task has events. */
 export async function readItemDetail(apiClient, targetType, targetId, signal) {
     const { events = [], ...item } = (await apiClient.get(buildItemPath(targetType, targetId), { signal })).data;
-    if (item.id !== targetId) {
-        throw new RequestError('unreachable', `The response for ${targetType} ${targetId} has the id ${item.id}`);
-    }
     return { item, events };
 }
 

@@ -20,7 +20,7 @@ export function useItemList(targetType, requestedFilter, options = {}) {
     const isOnline = useIsOnline();
     const filterJson = hashKey(normaliseFilter(requestedFilter));
     const filter = useMemo(() => JSON.parse(filterJson), [filterJson]);
-    const { data, ...result } = usePagedServerQuery(buildListQuery(targetType, filter, options));
+    const { data, ...result } = usePagedServerQuery(buildListQuery(memberScope.itemCache, targetType, filter, options));
 
     // Without its own data the list reads other queries, which an acknowledged write updates as it leaves `writes`.
     const loadedItems = useMemo(

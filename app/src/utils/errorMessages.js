@@ -20,6 +20,7 @@ const ERROR_MESSAGES = {
     invalid_transition: 'Its current state does not allow this change',
     forbidden: 'You do not have permission to do this',
     not_found: 'This item was removed',
+    target_not_created: 'This item was never created',
     conflict: 'This item changed; reloaded',
     already_exists: 'It already exists',
     payload_too_large: 'It is too large to send',

@@ -66,10 +66,10 @@ export function createItemCache({ queryClient, getMember }) {
         queryClient.setQueryData(queryKey, data, { updatedAt });
     }
 
-    /** Puts `item` into every cached list that it matches and takes it out of the others. A null `item` is gone. */
-    function updateLists(targetType, itemId, item) {
-        for (const { queryKey, state } of findListQueries(targetType)) {
-            const [, , filter] = queryKey;
+    /** Puts `item` into those of `listQueries` that it matches and takes it out of the others. A null `item` is gone. */
+    function updateLists(listQueries, itemId, item) {
+        for (const { queryKey, state } of listQueries) {
+            const [, targetType, filter] = queryKey;
             const oldItem = indexPagedItems(state.data).get(itemId) ?? null;
             const newItem = buildFilterPredicate(targetType, filter)(item) ? replaceEqualDeep(oldItem, item) : null;
             if (newItem !== oldItem) {
@@ -78,11 +78,27 @@ export function createItemCache({ queryClient, getMember }) {
         }
     }
 
-    /** Stores the `item` and the `event` of a write's response. A replayed response can be older than the cache. */
+    /** Updates or removes the copies of an item in the lists that already hold it. */
+    function updateListedCopies(targetType, itemId, item) {
+        const listQueries = findListQueries(targetType).filter(({ state }) => indexPagedItems(state.data).has(itemId));
+        updateLists(listQueries, itemId, item);
+    }
+
+    /** Returns `items`, each replaced by its cached copy if that is newer: responses can arrive out of order. */
+    function preferNewerCopies(targetType, items) {
+        const cachedItemsById = findItems(
+            targetType,
+            items.map(({ id }) => id),
+        );
+        return items.map((item) =>
+            cachedItemsById.get(item.id)?.updated_at > item.updated_at ? cachedItemsById.get(item.id) : item,
+        );
+    }
+
+    /** Stores the `item` and the `event` of a write's response. */
     function storeItem(targetType, itemId, item, event = null) {
-        const cachedItem = findItem(targetType, itemId);
-        const newestItem = item && cachedItem && cachedItem.updated_at > item.updated_at ? cachedItem : item;
-        updateLists(targetType, itemId, newestItem);
+        const newestItem = item && preferNewerCopies(targetType, [item])[0];
+        updateLists(findListQueries(targetType), itemId, newestItem);
 
         const detailKey = buildDetailKey(targetType, itemId);
         const hasNoEarlierEvents = item === null || event?.kind === 'created';
@@ -101,5 +117,13 @@ export function createItemCache({ queryClient, getMember }) {
         }
     }
 
-    return { findItem, findItems, buildFilterPredicate, updateLists, storeItem, storeProject };
+    return {
+        findItem,
+        findItems,
+        buildFilterPredicate,
+        updateListedCopies,
+        preferNewerCopies,
+        storeItem,
+        storeProject,
+    };
 }

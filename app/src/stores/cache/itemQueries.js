@@ -12,15 +12,22 @@ export function normaliseFilter(filter) {
 }
 
 /** `pageSize` is that of the first page. Later pages are as large as possible, since a refresh reloads each of them. */
-export function buildListQuery(targetType, filter, { pageSize = DEFAULT_PAGE_SIZE, loadAll = false } = {}) {
-    function loadPage(apiClient, signal, cursor) {
-        const params = { ...filter, cursor, limit: cursor ? MAX_PAGE_SIZE : pageSize };
-        return listItemPage(apiClient, targetType, params, signal);
+export function buildListQuery(itemCache, targetType, filter, { pageSize = DEFAULT_PAGE_SIZE, loadAll = false }) {
+    async function loadPage(apiClient, signal, cursor) {
+        const page = await (loadAll
+            ? listAllItems(apiClient, targetType, filter, signal)
+            : listItemPage(
+                  apiClient,
+                  targetType,
+                  { ...filter, cursor, limit: cursor ? MAX_PAGE_SIZE : pageSize },
+                  signal,
+              ));
+        return { ...page, items: itemCache.preferNewerCopies(targetType, page.items) };
     }
 
     return {
         queryKey: buildListKey(targetType, filter, loadAll ? null : pageSize),
-        load: loadAll ? (apiClient, signal) => listAllItems(apiClient, targetType, filter, signal) : loadPage,
+        load: loadPage,
         isPersisted: filter.search === undefined,
     };
 }
@@ -28,16 +35,17 @@ export function buildListQuery(targetType, filter, { pageSize = DEFAULT_PAGE_SIZ
 /** The query's data is `{ item, events }`, with a null `item` after a 404. Cached lists receive what it learns. */
 export function buildDetailQuery(itemCache, targetType, targetId) {
     async function loadDetail(apiClient, signal) {
-        const detail = await readItemDetail(apiClient, targetType, targetId, signal).catch((error) => {
+        const { item, events } = await readItemDetail(apiClient, targetType, targetId, signal).catch((error) => {
             if (error.code !== 'not_found') {
                 throw error;
             }
             return REMOVED_DETAIL;
         });
+        const newestItem = item && itemCache.preferNewerCopies(targetType, [item])[0];
         if (!signal.aborted) {
-            itemCache.updateLists(targetType, targetId, detail.item);
+            itemCache.updateListedCopies(targetType, targetId, newestItem);
         }
-        return detail;
+        return { item: newestItem, events };
     }
 
     return { queryKey: buildDetailKey(targetType, targetId), load: loadDetail };

@@ -1,4 +1,5 @@
 const TEXT_FIELDS = ['title', 'description', 'project_name', 'location', 'notes', 'text'];
+const MISSING_TARGET_CODES = ['not_found', 'target_not_created'];
 
 /** Returns the texts in `write` that the member typed. */
 export function listTypedTexts(write) {
@@ -10,7 +11,7 @@ export function listTypedTexts(write) {
  * place of `draft`. When the item does not exist there is no `targetId`, and the draft is that of a new item.
  */
 export function buildEditAgainRequest({ targetType, targetId, action, title, body, error }) {
-    const isTargetMissing = action === 'create' || error.code === 'not_found' || body.updated_at === null;
+    const isTargetMissing = action === 'create' || MISSING_TARGET_CODES.includes(error.code);
     if (action === 'comment') {
         return isTargetMissing
             ? { targetType, draft: { title, description: body.text } }

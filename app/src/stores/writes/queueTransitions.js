@@ -5,6 +5,7 @@ import { listTypedTexts } from './drafts.js';
 export const MAX_QUEUE_LENGTH = 100;
 const MAX_REJECTED_WRITE_COUNT = 100;
 const MAX_VERSION_LINK_COUNT = 2 * MAX_QUEUE_LENGTH;
+const TARGET_NOT_CREATED_ERROR = { code: 'target_not_created' };
 
 /** Moves an edit past the member's own writes. It stops at a colleague's write, which has no link, and so conflicts. */
 function rebaseWrite(write, versionLinks) {
@@ -53,7 +54,9 @@ export function discardWrite(queue, write) {
 export function buildRejectedWrite(queue, write, { code, fieldErrors }) {
     const dependentEdits = listDependentWrites(queue.writes, write).filter(({ action }) => action === 'edit');
     const body = dependentEdits.reduce(mergeEdit, write.body);
-    return { ...write, title: body.title ?? write.title, body, error: { code, fieldErrors } };
+    // An edit is sent without a version only if its item's create was dropped while the editor was open.
+    const error = write.body?.updated_at === null ? TARGET_NOT_CREATED_ERROR : { code, fieldErrors };
+    return { ...write, title: body?.title ?? write.title, body, error };
 }
 
 /** A task names its project by id or by name, never both, so an edit of either field replaces both. */
@@ -62,8 +65,12 @@ function mergeEdit(body, edit) {
     return { ...('project_id' in edit.body || 'project_name' in edit.body ? otherFields : body), ...edit.body };
 }
 
+/** Drops `rejectedWrite` and its dependants from the waiting writes, and keeps the text that was typed into them. */
 export function rejectWrite(queue, rejectedWrite) {
-    const keptWrites = listTypedTexts(rejectedWrite).length > 0 ? [rejectedWrite] : [];
+    const dependentComments = listDependentWrites(queue.writes, rejectedWrite)
+        .filter(({ action }) => action === 'comment')
+        .map((comment) => ({ ...comment, error: TARGET_NOT_CREATED_ERROR }));
+    const keptWrites = [rejectedWrite, ...dependentComments].filter((write) => listTypedTexts(write).length > 0);
     const rejectedWrites = [...queue.rejectedWrites, ...keptWrites].slice(-MAX_REJECTED_WRITE_COUNT);
     return { ...discardWrite(queue, rejectedWrite), rejectedWrites };
 }

@@ -1,0 +1,43 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { createFakeServer } from '../fakeServer/fakeServer.js';
+import { createTestServer } from '../support/testServer.js';
+
+function buildAccount(fields) {
+    const username = `member-${randomUUID().slice(0, 8)}`;
+    return { username, display_name: username, password: 'correct password', ...fields };
+}
+
+async function startRealServer() {
+    const { request, close, accountDirectory } = await createTestServer();
+
+    async function addMember(fields) {
+        const { username, password, ...otherFields } = buildAccount(fields);
+        accountDirectory.accounts.push({ crm_id: username, username, password, ...otherFields });
+        const { body } = await request(null, 'POST', '/auth/sign-in', { body: { username, password } });
+        return { ...body.member, password, token: body.token };
+    }
+
+    return { request, close, addMember };
+}
+
+function startFakeServer() {
+    const { request, close, addMember } = createFakeServer();
+    return { request, close, addMember: (fields) => addMember(buildAccount(fields)) };
+}
+
+/** Each function resolves to `{ request, addMember, close }`. */
+export const SERVER_FACTORIES = { 'real server': startRealServer, 'fake server': startFakeServer };
+
+/** Asserts the status and that the body has exactly the fields of `schema`, and returns the body. */
+export function expectBody(response, expectedStatus, schema) {
+    assert.equal(response.status, expectedStatus, JSON.stringify(response.body));
+    assert.deepEqual(response.body, schema ? schema.parse(response.body) : null);
+    return response.body;
+}
+
+export function expectError({ status, body }, expectedStatus, expectedCode, expectedDetails = {}) {
+    const { message, ...fields } = body;
+    assert.equal(typeof message, 'string');
+    assert.deepEqual({ status, ...fields }, { status: expectedStatus, code: expectedCode, ...expectedDetails });
+}
