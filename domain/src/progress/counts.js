@@ -1,12 +1,11 @@
-export const ZERO_COUNTS = Object.freeze({
-    todo_count: 0,
-    in_progress_count: 0,
-    done_count: 0,
-    cancelled_count: 0,
-    overdue_count: 0,
-    on_time_count: 0,
-    percent_done: null,
-});
+const COUNT_FIELDS = [
+    'todo_count',
+    'in_progress_count',
+    'done_count',
+    'cancelled_count',
+    'overdue_count',
+    'on_time_count',
+];
 
 /** Rounds half up in integer arithmetic: `Math.round((23 / 40) * 100)` is 57, and the exact result is 58. */
 function computePercent(numerator, denominator) {
@@ -35,3 +34,12 @@ export function computePercentDone(counts) {
 export function computePercentOnTime(counts) {
     return computePercent(counts.on_time_count, counts.done_count);
 }
+
+export function sumCounts(rows) {
+    const counts = Object.fromEntries(
+        COUNT_FIELDS.map((field) => [field, rows.reduce((sum, row) => sum + row[field], 0)]),
+    );
+    return { ...counts, percent_done: computePercentDone(counts) };
+}
+
+export const ZERO_COUNTS = sumCounts([]);

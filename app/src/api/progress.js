@@ -1,0 +1,3 @@
+export async function getProgress(apiClient, query, signal) {
+    return (await apiClient.get('/progress', { params: query, signal })).data;
+}
