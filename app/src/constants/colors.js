@@ -37,6 +37,7 @@ const LIGHT_COLORS = {
         critical: { text: '#811616', fill: '#F69292' },
         error: { text: '#A31515', fill: '#FDECEC' },
     },
+    taskStates: { done: '#14A06F', in_progress: '#2F7BD6', todo: '#8696A7', cancelled: '#D5DCE5' },
     avatars: ['#0E509E', '#0B6E75', '#6B3FA0', '#9A4A08', '#2F6B2F', '#A12F5E', '#44546F', '#3949AB'],
 };
 
@@ -71,6 +72,7 @@ const DARK_COLORS = {
         critical: { text: '#FFDADA', fill: '#8A2424' },
         error: { text: '#FFB8B8', fill: '#431D24' },
     },
+    taskStates: { done: '#45C795', in_progress: '#5FA2F0', todo: '#7F8FA6', cancelled: '#3A4A62' },
     avatars: ['#2468BC', '#12777E', '#7B50B2', '#A55410', '#377537', '#B03D6C', '#566887', '#4B5BC0'],
 };
 
