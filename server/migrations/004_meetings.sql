@@ -16,31 +16,51 @@ CREATE TABLE meetings (
     physical_location text,
     conflict_hash text COLLATE "C",
     suggestion_hash text COLLATE "C",
+    -- Referenced by meeting_attendees. Its index also serves the reminder scan.
+    UNIQUE (start_at, id),
     FOREIGN KEY (org_id, organiser_id) REFERENCES members (org_id, id),
     CONSTRAINT meetings_duration_check CHECK (end_at > start_at AND end_at - start_at <= interval '24 hours')
 );
 
-CREATE INDEX meetings_start_idx ON meetings (org_id, start_at, id) WHERE NOT deleted;
-CREATE INDEX meetings_organiser_idx ON meetings (organiser_id, id);
+CREATE INDEX meetings_organiser_idx ON meetings (organiser_id, start_at, id);
 CREATE INDEX meetings_location_start_idx ON meetings (org_id, conflict_hash, start_at)
     WHERE NOT deleted AND conflict_hash IS NOT NULL;
 CREATE INDEX meetings_location_organiser_idx ON meetings (org_id, conflict_hash, organiser_id)
     WHERE NOT deleted AND conflict_hash IS NOT NULL;
 
 CREATE TABLE meeting_attendees (
-    meeting_id uuid NOT NULL REFERENCES meetings ON DELETE CASCADE,
+    meeting_id uuid NOT NULL,
     member_id uuid NOT NULL REFERENCES members,
     response text NOT NULL DEFAULT 'pending' CHECK (response IN ('pending', 'accepted', 'declined')),
-    PRIMARY KEY (meeting_id, member_id)
+    -- A copy of the meeting's, so that a member's meetings in any time range are one index range.
+    start_at timestamptz(3) NOT NULL,
+    PRIMARY KEY (meeting_id, member_id),
+    FOREIGN KEY (start_at, meeting_id) REFERENCES meetings (start_at, id) ON UPDATE CASCADE ON DELETE CASCADE
 );
 
-CREATE INDEX meeting_attendees_member_idx ON meeting_attendees (member_id, meeting_id);
+CREATE INDEX meeting_attendees_member_idx ON meeting_attendees (member_id, start_at, meeting_id);
 
--- The members who can open each meeting.
-CREATE VIEW meeting_participants AS
-SELECT id AS meeting_id, organiser_id AS member_id FROM meetings
-UNION ALL
-SELECT meeting_id, member_id FROM meeting_attendees;
+CREATE FUNCTION copy_meeting_start() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    SELECT start_at INTO NEW.start_at FROM meetings WHERE id = NEW.meeting_id;
+    RETURN NEW;
+END
+$$;
+
+CREATE TRIGGER meeting_attendees_copy_start BEFORE INSERT ON meeting_attendees
+FOR EACH ROW EXECUTE FUNCTION copy_meeting_start();
+
+-- Each meeting once for every member who can open it. Equivalent to canOpenMeeting in domain/src/meetings.
+CREATE VIEW visible_meetings AS
+SELECT viewers.viewer_id, viewers.start_at, viewers.id, org_id, organiser_id, title, end_at, previous_start_at,
+    location, previous_location, notes, state, updated_at, suggestion_hash
+FROM (
+    SELECT organiser_id AS viewer_id, start_at, id FROM meetings
+    UNION ALL
+    SELECT member_id, start_at, meeting_id FROM meeting_attendees
+) AS viewers
+JOIN meetings USING (id)
+WHERE NOT deleted;
 
 -- One row per physical location, maintained by trigger, so that suggestions never aggregate all meetings.
 CREATE TABLE physical_locations (

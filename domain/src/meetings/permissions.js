@@ -1,4 +1,4 @@
-/** Admins get no exception. The server's SQL equivalent is the view `meeting_participants`. */
+/** Admins get no exception. The server's SQL equivalent is the view `visible_meetings`. */
 export function canOpenMeeting(member, meeting) {
     return canEditMeeting(member, meeting) || canRespondToMeeting(member, meeting);
 }

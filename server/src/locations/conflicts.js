@@ -1,5 +1,5 @@
 import { sql } from '../database/sql.js';
-import { buildMeetingVisibilityCondition, buildOverlapCondition } from '../meetings/queries.js';
+import { buildOverlapCondition, selectVisibleMeetings } from '../meetings/queries.js';
 import { deriveLocationColumns } from './columns.js';
 
 /** Lists every booking of the query's physical location in its range, and names those that `actor` can open. */
@@ -9,13 +9,13 @@ export async function listLocationConflicts(database, actor, query) {
         return [];
     }
     const { rows } = await database.query(sql`
-        SELECT start_at, end_at, visible.id AS meeting_id, visible.title
+        SELECT meetings.start_at, meetings.end_at, visible.id AS meeting_id, visible.title
         FROM meetings
-        LEFT JOIN LATERAL (SELECT id, title WHERE ${buildMeetingVisibilityCondition(actor)}) AS visible ON true
-        WHERE org_id = ${actor.org_id} AND conflict_hash = ${conflictHash}
-            AND NOT deleted AND state IN ('scheduled', 'held')
+        LEFT JOIN (${selectVisibleMeetings(actor)}) AS visible ON visible.id = meetings.id
+        WHERE meetings.org_id = ${actor.org_id} AND conflict_hash = ${conflictHash}
+            AND NOT deleted AND meetings.state IN ('scheduled', 'held')
             AND ${buildOverlapCondition(query.start_at, query.end_at)}
             AND meetings.id IS DISTINCT FROM ${query.exclude_meeting_id}
-        ORDER BY start_at, end_at, meetings.id`);
+        ORDER BY meetings.start_at, meetings.end_at, meetings.id`);
     return rows;
 }

@@ -1,7 +1,10 @@
 import { sql } from '../database/sql.js';
-import { buildMeetingVisibilityCondition } from '../meetings/queries.js';
+import { selectVisibleMeetings } from '../meetings/queries.js';
 
 const MAX_SUGGESTION_COUNT = 200;
+
+// Keeps the cost independent of the length of a member's history, whose oldest meetings weigh almost nothing.
+const MAX_SOURCE_MEETING_COUNT = 500;
 
 /** The weight of one use: 1 for a meeting that has not started, 1/4 after a week, 1/25 after four weeks. */
 function buildRecencyWeight(now) {
@@ -17,8 +20,12 @@ export async function listLocationSuggestions(database, actor, now) {
         WITH own AS (
             SELECT suggestion_hash AS hash, mode() WITHIN GROUP (ORDER BY location COLLATE "C") AS location,
                 sum(${buildRecencyWeight(now)}) AS score, max(updated_at) AS updated_at
-            FROM meetings
-            WHERE ${buildMeetingVisibilityCondition(actor)} AND suggestion_hash IS NOT NULL
+            FROM (
+                SELECT * FROM (${selectVisibleMeetings(actor)}) AS meetings
+                WHERE suggestion_hash IS NOT NULL
+                ORDER BY start_at DESC
+                LIMIT ${MAX_SOURCE_MEETING_COUNT}
+            ) AS latest_meetings
             GROUP BY suggestion_hash
         ), shared AS (
             -- For an entirely physical location, conflict_hash equals suggestion_hash.

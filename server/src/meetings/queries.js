@@ -1,6 +1,6 @@
 import { timestampSchema, uuidSchema } from '@crewdue/domain/validation/fields';
 import { z } from 'zod';
-import { joinSql, sql, withCustomPlan } from '../database/sql.js';
+import { sql } from '../database/sql.js';
 import { NotFoundError } from '../errors.js';
 import { buildPage, decodeCursor } from '../paging/keyset.js';
 
@@ -14,11 +14,8 @@ const MEETING_COLUMNS = sql`
 
 const sortKeySchema = z.tuple([timestampSchema, uuidSchema]);
 
-/** Returns the condition that `actor` can open a row of `meetings`. Its equivalent is `canOpenMeeting`. */
-export function buildMeetingVisibilityCondition(actor) {
-    return sql`
-        meetings.org_id = ${actor.org_id} AND NOT meetings.deleted
-        AND EXISTS (SELECT FROM meeting_participants WHERE meeting_id = meetings.id AND member_id = ${actor.id})`;
+export function selectVisibleMeetings(actor) {
+    return sql`SELECT * FROM visible_meetings WHERE viewer_id = ${actor.id} AND org_id = ${actor.org_id}`;
 }
 
 /** Returns the condition that a row of `meetings` overlaps the half-open range. Either bound may be undefined. */
@@ -30,26 +27,19 @@ export function buildOverlapCondition(from = '-infinity', to = 'infinity') {
 }
 
 export async function listMeetings(database, actor, query) {
-    const conditions = [
-        buildMeetingVisibilityCondition(actor),
-        buildOverlapCondition(query.overlap_from, query.overlap_to),
-    ];
     const sortKey = decodeCursor(query.cursor, sortKeySchema);
-    if (sortKey) {
-        conditions.push(sql`(start_at, id) > (${sortKey[0]}, ${sortKey[1]})`);
-    }
-    const statement = sql`
-        SELECT ${MEETING_COLUMNS} FROM meetings
-        WHERE ${joinSql(conditions, ' AND ')}
+    const { rows } = await database.query(sql`
+        SELECT ${MEETING_COLUMNS} FROM (${selectVisibleMeetings(actor)}) AS meetings
+        WHERE ${buildOverlapCondition(query.overlap_from, query.overlap_to)}
+            ${sortKey ? sql`AND (start_at, id) > (${sortKey[0]}, ${sortKey[1]})` : sql``}
         ORDER BY start_at, id
-        LIMIT ${query.limit + 1}`;
-    const { rows } = await database.query(withCustomPlan(statement));
+        LIMIT ${query.limit + 1}`);
     return buildPage(rows, query.limit, (meeting) => [meeting.start_at, meeting.id]);
 }
 
 export async function getVisibleMeeting(database, actor, meetingId) {
     const { rows } = await database.query(sql`
-        SELECT ${MEETING_COLUMNS} FROM meetings WHERE id = ${meetingId} AND ${buildMeetingVisibilityCondition(actor)}`);
+        SELECT ${MEETING_COLUMNS} FROM (${selectVisibleMeetings(actor)}) AS meetings WHERE id = ${meetingId}`);
     if (rows.length === 0) {
         throw new NotFoundError(`Meeting ${meetingId} does not exist or is not visible to member ${actor.id}`);
     }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { assertWritesNothing } from '../../support/databaseFingerprint.js';
 import { buildMeetingBody, buildTimeRange, insertMeeting } from '../../support/meetingFixtures.js';
 import { insertMember, insertOrganisation } from '../../support/memberFixtures.js';
 import { createMeetingTestServer, insertMembers, summariseResponse } from './fixture.js';
@@ -90,11 +91,11 @@ test('invalid input names its field and writes nothing', async () => {
             { attendee_ids: 'member_unavailable' },
         ]),
     ];
-    const initialCounts = await countRows();
-    for (const [fields, expectedErrors] of cases) {
-        assert.deepEqual(summariseResponse(await sendCreate(fields)), [400, 'validation_failed', expectedErrors]);
-    }
-    assert.deepEqual(await countRows(), initialCounts);
+    await assertWritesNothing(testServer.pool, async () => {
+        for (const [fields, expectedErrors] of cases) {
+            assert.deepEqual(summariseResponse(await sendCreate(fields)), [400, 'validation_failed', expectedErrors]);
+        }
+    });
 });
 
 test('a meeting takes 500 attendees besides its organiser, and no more', async () => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { assertWritesNothing } from '../../support/databaseFingerprint.js';
 import { buildTimeRange, insertMeeting, sendMeetingPatch, sendMeetingResponse } from '../../support/meetingFixtures.js';
 import { insertMember, insertOrganisation } from '../../support/memberFixtures.js';
 import { createMeetingTestServer, getResponsesByMemberId, insertMembers, summariseResponse } from './fixture.js';
@@ -155,10 +156,10 @@ test('an attendee must be active only when added, and loses access when removed'
     assert.deepEqual(await reloadMeeting(meeting), meeting);
 });
 
-test('a patch that changes nothing keeps updated_at', async () => {
+test('a patch that changes nothing writes nothing', async () => {
     const meeting = await insertAcceptedMeeting();
     const fields = { title: ' Planning ', notes: '', attendee_ids: [organiser.id, attendee.id], ...buildTimeRange(10) };
-    assert.deepEqual(await editMeeting(meeting, fields), meeting);
+    assert.deepEqual(await assertWritesNothing(testServer.pool, () => editMeeting(meeting, fields)), meeting);
 });
 
 test('of simultaneous edits one succeeds, and the others get it as current_item', async () => {

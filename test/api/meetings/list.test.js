@@ -56,6 +56,18 @@ test('cancelled and declined meetings stay listed, deleted ones do not, and an a
     assert.deepEqual(await listTitles(admin), []);
 });
 
+test('a postponed meeting moves to its new day for kept and added attendees', async () => {
+    const members = await insertMembers(testServer, 3);
+    const [organiser, keptAttendee] = members;
+    const meeting = await insertMeeting(testServer, organiser, { attendee_ids: [keptAttendee.id] });
+    const patch = { state: 'postponed', attendee_ids: members.map(({ id }) => id), ...buildTimeRange(100) };
+    await sendMeetingPatch(testServer, organiser, meeting, patch);
+    for (const member of members) {
+        assert.deepEqual(await listTitles(member, { overlap_to: '2030-03-08T00:00:00Z' }), []);
+        assert.deepEqual(await listTitles(member, { overlap_from: '2030-03-08T00:00:00Z' }), ['Planning']);
+    }
+});
+
 test('an invalid query is a 400', async () => {
     const cases = [
         [{ cursor: 'abc' }, { cursor: 'invalid_cursor' }],
