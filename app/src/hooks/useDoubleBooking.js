@@ -8,16 +8,19 @@ import { locationConflictQuerySchema } from '@crewdue/domain/meetings/schemas';
 import { listFreeLocations, listLocationBookings } from '../api/locations.js';
 import { useIsOnline } from './useConnection.js';
 import { useDebouncedValue } from './useDebouncedValue.js';
-import { useLocationSuggestions } from './useLocations.js';
+import { useLocationSuggestions, useMeetingLocation } from './useLocations.js';
 import { useServerQuery } from './useServerQuery.js';
 
 const TYPING_DEBOUNCE_MS = 250;
 
 /**
- * Checks a parsed location for other meetings in `range`. Returns `{ status, conflicts?, nextFreeRange? }`, where
- * `status` is 'skipped' (no physical location, or invalid input), 'checking', 'free', 'conflict', 'offline' or 'error'.
+ * Checks the location of a saved or edited meeting for other meetings at its time. The result's `status` is 'skipped'
+ * (no physical location, or invalid times), 'checking', 'free', 'offline', 'error' or 'conflict'. The last comes with
+ * `doubleBooking`, which DoubleBookingNotice renders.
  */
-export function useDoubleBooking({ physicalText, conflictKey }, range, meetingId) {
+export function useDoubleBooking({ id: meetingId, location, start_at: startAt, end_at: endAt }) {
+    const { physicalText, conflictKey } = useMeetingLocation({ location });
+    const range = { start_at: startAt, end_at: endAt };
     const isOnline = useIsOnline();
     const isSettled = useDebouncedValue(conflictKey, TYPING_DEBOUNCE_MS) === conflictKey;
     const isCheckable = locationConflictQuerySchema.safeParse({ location: physicalText, ...range }).success;
@@ -34,7 +37,9 @@ export function useDoubleBooking({ physicalText, conflictKey }, range, meetingId
     }
     const conflicts = listConflicts(bookings ?? [], range);
     if (conflicts.length > 0) {
-        return { status: 'conflict', conflicts, nextFreeRange: findNextFreeRange(bookings, range) };
+        const nextFreeRange = findNextFreeRange(bookings, range);
+        const doubleBooking = { meetingId, location, physicalText, conflictKey, range, conflicts, nextFreeRange };
+        return { status: 'conflict', doubleBooking };
     }
     // Bookings from before a failure can show a conflict, but cannot show that the location is still free.
     if (!isOnline || error) {

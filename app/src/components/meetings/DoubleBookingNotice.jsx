@@ -1,8 +1,8 @@
 import { replacePhysicalText } from '@crewdue/domain/locations/conflicts';
 import { isSameDay } from 'date-fns/isSameDay';
 import { StyleSheet } from 'react-native';
-import { useDoubleBooking, useFreeLocations } from '../../hooks/useDoubleBooking.js';
-import { useMeetingLocation, usePhoneRegion } from '../../hooks/useLocations.js';
+import { useFreeLocations } from '../../hooks/useDoubleBooking.js';
+import { usePhoneRegion } from '../../hooks/useLocations.js';
 import { useNow } from '../../hooks/useNow.js';
 import { formatClockTime, formatTimeRange } from '../../utils/dateFormats.js';
 import { ChipRow } from '../Chip.jsx';
@@ -27,21 +27,22 @@ function describeConflicts(physicalText, conflicts, formatTimes) {
         return `${physicalText} has another meeting ${lines[0]}`;
     }
     const suffix = conflicts.length > lines.length ? ', starting with' : '';
-    return [`${physicalText} has ${conflicts.length} other meetings${suffix}`, ...lines].join('\n');
+    return [`${physicalText} has ${conflicts.length} other meetings${suffix}`, ...lines].join('\n• ');
 }
 
-function ConflictNotice({ meetingId, location, parsedLocation, range, check, onResolve }) {
+/** Renders useDoubleBooking's `doubleBooking`. `onResolve` receives the meeting fields of the chosen alternative. */
+export function DoubleBookingNotice({ doubleBooking, onResolve }) {
+    const { meetingId, location, physicalText, conflictKey, range, conflicts, nextFreeRange } = doubleBooking;
     const now = useNow();
     const phoneRegion = usePhoneRegion();
-    const freeLocations = useFreeLocations(parsedLocation.conflictKey, range, meetingId);
-    const { conflicts, nextFreeRange } = check;
+    const freeLocations = useFreeLocations(conflictKey, range, meetingId);
 
     function formatTimes(bookingRange) {
         return formatBookingTimes(bookingRange, range.start_at, now);
     }
 
     return (
-        <Notice tone="warning" message={describeConflicts(parsedLocation.physicalText, conflicts, formatTimes)}>
+        <Notice tone="warning" message={describeConflicts(physicalText, conflicts, formatTimes)}>
             {(nextFreeRange || freeLocations.length > 0) && (
                 <ChipRow style={styles.actions}>
                     {nextFreeRange && (
@@ -65,28 +66,6 @@ function ConflictNotice({ meetingId, location, parsedLocation, range, check, onR
             )}
         </Notice>
     );
-}
-
-/**
- * Warns when `meeting` (`{ id?, location, start_at, end_at }`) shares its location with another one. `onResolve`
- * receives the fields of the chosen remedy. With `showsEveryResult`, a free or unchecked location is reported too.
- */
-export function DoubleBookingNotice({ meeting, showsEveryResult = false, onResolve }) {
-    const { id: meetingId, location } = meeting;
-    const range = { start_at: meeting.start_at, end_at: meeting.end_at };
-    const parsedLocation = useMeetingLocation({ location });
-    const check = useDoubleBooking(parsedLocation, range, meetingId);
-
-    if (check.status === 'conflict') {
-        return <ConflictNotice {...{ meetingId, location, parsedLocation, range, check, onResolve }} />;
-    }
-    const failureMessage = `Could not check whether ${parsedLocation.physicalText} is free`;
-    const noticeProps = {
-        free: { tone: 'muted', icon: 'check', message: 'No other meeting here at this time' },
-        offline: { tone: 'muted', icon: 'wifi-off', message: `${failureMessage} while offline` },
-        error: { tone: 'muted', icon: 'alert-circle', message: failureMessage },
-    }[check.status];
-    return showsEveryResult && noticeProps ? <Notice {...noticeProps} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -11,7 +11,13 @@ import { copyLocation, shareLocation } from '../../components/meetings/locationC
 import { MovedNotice } from '../../components/meetings/MovedNotice.jsx';
 import { SPACING } from '../../constants/layout.js';
 import { LOCATION_KIND_ICONS } from '../../constants/meetingLabels.js';
+import { useDoubleBooking } from '../../hooks/useDoubleBooking.js';
 import { useMeetingLocation } from '../../hooks/useLocations.js';
+
+function DoubleBookingCheck({ meeting, onResolve }) {
+    const { doubleBooking } = useDoubleBooking(meeting);
+    return doubleBooking && <DoubleBookingNotice doubleBooking={doubleBooking} onResolve={onResolve} />;
+}
 
 export function LocationCard({ meeting, isOrganiser, now, onEdit }) {
     const { kind, fullText, actions } = useMeetingLocation(meeting);
@@ -33,7 +39,7 @@ export function LocationCard({ meeting, isOrganiser, now, onEdit }) {
                 </View>
             </View>
             <MovedNotice meeting={meeting} now={now} />
-            {isOrganiser && isUpcoming && <DoubleBookingNotice meeting={meeting} onResolve={onEdit} />}
+            {isOrganiser && isUpcoming && <DoubleBookingCheck meeting={meeting} onResolve={onEdit} />}
             <LocationActionButtons actions={actions} isPrimary={isUpcoming} />
             <View style={styles.commands}>
                 <AppButton

@@ -3,12 +3,13 @@ import { MAX_LOCATION_LENGTH } from '@crewdue/domain/meetings/rules';
 import { countCodePoints } from '@crewdue/domain/text';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { AppButton } from '../../components/AppButton.jsx';
 import { TextField } from '../../components/forms/TextField.jsx';
 import { IconButton } from '../../components/IconButton.jsx';
-import { DoubleBookingNotice } from '../../components/meetings/DoubleBookingNotice.jsx';
 import { Notice } from '../../components/Notice.jsx';
+import { SPACING } from '../../constants/layout.js';
+import { BookingStatus } from './BookingStatus.jsx';
 import { LocationSuggestionList } from './LocationSuggestionList.jsx';
 
 function LongLinkNotice({ control, location, onResolve }) {
@@ -20,7 +21,12 @@ function LongLinkNotice({ control, location, onResolve }) {
                 tone="muted"
                 message="This link is too long for the location. In the notes it stays whole, and Join still opens it."
             >
-                <AppButton variant="secondary" label="Move link to notes" onPress={() => onResolve(movedValues)} />
+                <AppButton
+                    variant="secondary"
+                    label="Move link to notes"
+                    style={styles.moveButton}
+                    onPress={() => onResolve(movedValues)}
+                />
             </Notice>
         )
     );
@@ -28,8 +34,7 @@ function LongLinkNotice({ control, location, onResolve }) {
 
 /** The free-text location, with its suggestions, its double-booking check and the offer to move a long link. */
 export function LocationField({ form: { control, setValue, setFocus }, meetingId, onSuggestionsShown }) {
-    const [storedLocation, startAt, endAt] = useWatch({ control, name: ['location', 'start_at', 'end_at'] });
-    const location = storedLocation ?? '';
+    const location = useWatch({ control, name: 'location' }) ?? '';
     // Blur leaves the list open: closing it would move the control that the organiser is pressing.
     const [isSuggesting, setIsSuggesting] = useState(false);
 
@@ -72,11 +77,11 @@ export function LocationField({ form: { control, setValue, setFocus }, meetingId
             {countCodePoints(location.trim()) > MAX_LOCATION_LENGTH && (
                 <LongLinkNotice control={control} location={location} onResolve={applyValues} />
             )}
-            <DoubleBookingNotice
-                showsEveryResult
-                meeting={{ id: meetingId, location, start_at: startAt, end_at: endAt }}
-                onResolve={applyValues}
-            />
+            <BookingStatus control={control} meetingId={meetingId} isTyping={isSuggesting} onResolve={applyValues} />
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    moveButton: { marginTop: SPACING.sm },
+});

@@ -8,6 +8,7 @@ import { TextField } from '../../components/forms/TextField.jsx';
 import { useNow } from '../../hooks/useNow.js';
 import { useSession } from '../../hooks/useSession.js';
 import { formatTimeRange } from '../../utils/dateFormats.js';
+import { BookingFooterWarning } from './BookingStatus.jsx';
 import { LocationField } from './LocationField.jsx';
 import { TimeRangeFields } from './TimeRangeFields.jsx';
 import { useMeetingForm } from './useMeetingForm.js';
@@ -42,7 +43,7 @@ export function MeetingEditor({ meeting, dayKey, draft }) {
         locationOffsetRef.current = nativeEvent.layout.y;
     }
 
-    // The suggestions are below the input, where the keyboard would cover them.
+    // The suggestions and the double-booking warning are below the input, where the keyboard would cover them.
     function revealLocation() {
         scrollViewRef.current.scrollTo({ y: locationOffsetRef.current });
     }
@@ -61,7 +62,12 @@ export function MeetingEditor({ meeting, dayKey, draft }) {
         );
     }
     return (
-        <EditorScreen ref={scrollViewRef} title={SCREEN_TITLES[mode]} form={form}>
+        <EditorScreen
+            ref={scrollViewRef}
+            title={SCREEN_TITLES[mode]}
+            form={form}
+            footerWarning={<BookingFooterWarning control={control} meetingId={meeting?.id} onPress={revealLocation} />}
+        >
             <Card>
                 {mode === 'postpone' ? (
                     <MeetingHeading
