@@ -1,6 +1,7 @@
 import { isTaskOpen, listNextTaskStates } from '@crewdue/domain/tasks/rules';
 import { TASK_STATE_CHIPS, TASK_STATE_ICONS } from '../../constants/taskLabels.js';
-import { useTaskStateChange } from '../../hooks/useTaskStateChange.js';
+import { useWriteActions } from '../../hooks/useWriteActions.js';
+import { reportWriteResult } from '../../utils/reportWriteResult.js';
 import { Sheet } from '../Sheet.jsx';
 import { SheetOption } from '../SheetOption.jsx';
 
@@ -22,10 +23,10 @@ function describeTransition(task, toState) {
 
 /** The state picker: it offers the transitions that are allowed from the state of `task`. */
 export function TaskStateSheet({ task, onClose }) {
-    const changeTaskState = useTaskStateChange();
+    const { enqueueTaskStateChange } = useWriteActions();
 
     function selectState(toState) {
-        changeTaskState(task, toState);
+        reportWriteResult(enqueueTaskStateChange(task, toState));
         onClose();
     }
 

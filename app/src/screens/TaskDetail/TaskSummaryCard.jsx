@@ -7,11 +7,12 @@ import { Chip, ChipRow, PendingMark } from '../../components/Chip.jsx';
 import { Notice } from '../../components/Notice.jsx';
 import { TaskStateButton } from '../../components/tasks/TaskStateButton.jsx';
 import { TASK_PRIORITY_CHIPS } from '../../constants/taskLabels.js';
-import { useTaskStateChange } from '../../hooks/useTaskStateChange.js';
+import { useWriteActions } from '../../hooks/useWriteActions.js';
 import { formatElapsedTime } from '../../utils/dateFormats.js';
+import { reportWriteResult } from '../../utils/reportWriteResult.js';
 
 export function TaskSummaryCard({ task, now }) {
-    const changeTaskState = useTaskStateChange();
+    const { enqueueTaskStateChange } = useWriteActions();
     const priorityChip = TASK_PRIORITY_CHIPS[task.priority];
     return (
         <Card>
@@ -33,7 +34,7 @@ export function TaskSummaryCard({ task, now }) {
                 />
             )}
             {isTaskOpen(task) && (
-                <AppButton icon="check" label="Mark done" onPress={() => changeTaskState(task, 'done')} />
+                <AppButton icon="check" label="Mark done" onPress={() => reportWriteResult(enqueueTaskStateChange(task, 'done'))} />
             )}
         </Card>
     );
