@@ -33,5 +33,7 @@ export async function createAppContext(browser, testServer, member, contextOptio
         tokenKey: TOKEN_KEY,
         credentials,
     });
+    // When APP_URL names a development server, its hot reloading must not restart a page during a test.
+    await context.routeWebSocket(/.*/, () => {});
     return context;
 }
