@@ -69,6 +69,6 @@ export function AvatarStack({ memberIds, membersById }) {
 const useStyles = createStylesHook((colors) => ({
     disc: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill },
     text: { fontFamily: FONT_FAMILIES.semiBold },
-    stack: { flexDirection: 'row', paddingLeft: 6 },
-    stackedDisc: { marginLeft: -6, borderWidth: 1.5, borderColor: colors.surface },
+    stack: { flexDirection: 'row', paddingLeft: 3 },
+    stackedDisc: { marginLeft: -3, borderWidth: 1.5, borderColor: colors.surface },
 }));

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 import { AppIcon } from '../components/AppIcon.jsx';
 import { AppText } from '../components/AppText.jsx';
@@ -6,7 +7,7 @@ import { Touchable } from '../components/Touchable.jsx';
 import { RADII, SHADOWS, SPACING, TAB_BAR } from '../constants/layout.js';
 import { COMPACT_FONT_SCALE_LIMIT } from '../constants/typography.js';
 import { useTabBarOffset } from '../hooks/useBottomInset.js';
-import { createStylesHook } from '../hooks/useTheme.js';
+import { createStylesHook, useColors } from '../hooks/useTheme.js';
 
 const RAISED_TAB_INDEX = 1;
 const DISC_SIZE = 56;
@@ -34,6 +35,7 @@ function TabButton({ title, iconName, isSelected, isRaised, onPress }) {
 
 export function FloatingTabBar({ state, descriptors, navigation }) {
     const styles = useStyles();
+    const { page } = useColors();
     const bottom = useTabBarOffset();
 
     function selectTab(route) {
@@ -42,25 +44,32 @@ export function FloatingTabBar({ state, descriptors, navigation }) {
     }
 
     return (
-        <View role="tablist" style={[styles.bar, { bottom }]}>
-            {state.routes.map((route, index) => {
-                const { title, iconName } = descriptors[route.key].options;
-                return (
-                    <TabButton
-                        key={route.key}
-                        title={title}
-                        iconName={iconName}
-                        isSelected={index === state.index}
-                        isRaised={index === RAISED_TAB_INDEX}
-                        onPress={() => selectTab(route)}
-                    />
-                );
-            })}
-        </View>
+        <>
+            <LinearGradient
+                colors={[`${page}00`, page, page]}
+                style={[styles.scrim, { height: bottom + TAB_BAR.height }]}
+            />
+            <View role="tablist" style={[styles.bar, { bottom }]}>
+                {state.routes.map((route, index) => {
+                    const { title, iconName } = descriptors[route.key].options;
+                    return (
+                        <TabButton
+                            key={route.key}
+                            title={title}
+                            iconName={iconName}
+                            isSelected={index === state.index}
+                            isRaised={index === RAISED_TAB_INDEX}
+                            onPress={() => selectTab(route)}
+                        />
+                    );
+                })}
+            </View>
+        </>
     );
 }
 
 const useStyles = createStylesHook((colors) => ({
+    scrim: { position: 'absolute', right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
     bar: {
         position: 'absolute',
         right: TAB_BAR.margin,

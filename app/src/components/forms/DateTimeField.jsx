@@ -66,6 +66,7 @@ export function DateTimeField({ control, name, label, getSuggestedDate, hasPastW
                         hasChevron={false}
                         isInvalid={invalid}
                         onPress={() => openPicker('time')}
+                        style={styles.timeButton}
                     />
                 )}
                 {value && isOptional && (
@@ -95,5 +96,6 @@ export function DateTimeField({ control, name, label, getSuggestedDate, hasPastW
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', gap: SPACING.sm },
     dateButton: { flex: 1 },
+    timeButton: { minWidth: 70 },
     clearButton: { marginHorizontal: -SPACING.sm },
 });

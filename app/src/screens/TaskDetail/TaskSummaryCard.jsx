@@ -34,7 +34,11 @@ export function TaskSummaryCard({ task, now }) {
                 />
             )}
             {isTaskOpen(task) && (
-                <AppButton icon="check" label="Mark done" onPress={() => reportWriteResult(enqueueTaskStateChange(task, 'done'))} />
+                <AppButton
+                    icon="check"
+                    label="Mark done"
+                    onPress={() => reportWriteResult(enqueueTaskStateChange(task, 'done'))}
+                />
             )}
         </Card>
     );
