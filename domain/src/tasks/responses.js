@@ -22,7 +22,7 @@ function buildChangeEntry(field) {
     return [field, z.object({ from: taskSchema.shape[field], to: taskSchema.shape[field] }).optional()];
 }
 
-const taskEventSchema = z.object({
+export const taskEventSchema = z.object({
     id: responseIdSchema,
     task_id: responseIdSchema,
     actor_id: responseIdSchema,

@@ -27,7 +27,7 @@ const MAX_SEARCH_LENGTH = 500;
 
 const stateSchema = buildEnumSchema(TASK_STATES);
 const prioritySchema = buildEnumSchema(TASK_PRIORITIES);
-const queryFlagSchema = z.stringbool({ truthy: ['true'], falsy: ['false'] });
+const queryFlagSchema = buildEnumSchema(['true', 'false']).transform((flag) => flag === 'true');
 
 const editableFieldsSchema = z.strictObject({
     title: buildTextSchema(MAX_TASK_TITLE_LENGTH),

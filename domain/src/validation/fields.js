@@ -45,13 +45,18 @@ export const uuidSchema = z.guid(buildErrorParameters('invalid_id')).toLowerCase
 
 export const idParamsSchema = z.object({ id: uuidSchema });
 
-/** A list of UUIDs. Repeated ids are dropped before they are counted. */
+function dropRepeatedIds(value) {
+    return Array.isArray(value)
+        ? [...new Set(value.map((id) => (typeof id === 'string' ? id.toLowerCase() : id)))]
+        : value;
+}
+
+/** A list of UUIDs. Repeated ids are dropped first, so zod refuses a long list without validating each item. */
 export function buildIdListSchema({ minCount = 0, maxCount }) {
-    return z
-        .array(uuidSchema, buildErrorParameters('invalid'))
-        .overwrite((ids) => [...new Set(ids)])
-        .min(minCount, 'required')
-        .max(maxCount, 'too_many');
+    return z.preprocess(
+        dropRepeatedIds,
+        z.array(uuidSchema, buildErrorParameters('invalid')).min(minCount, 'required').max(maxCount, 'too_many'),
+    );
 }
 
 function buildTimestampSchema(minYear, maxYear) {

@@ -84,6 +84,14 @@ describeField('buildIdListSchema', buildIdListSchema({ minCount: 1, maxCount: 1 
     ],
 });
 
+it('buildIdListSchema refuses a long list without validating its items', () => {
+    const { error } = buildIdListSchema({ maxCount: 3 }).safeParse(Array.from({ length: 10_000 }, (_, index) => index));
+    assert.deepEqual(
+        error.issues.map(({ message }) => message),
+        ['too_many'],
+    );
+});
+
 describeField('timestampSchema', timestampSchema, {
     accepted: [
         ['2028-02-29T05:45:00+05:45', '2028-02-29T00:00:00.000Z'],
