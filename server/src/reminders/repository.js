@@ -6,10 +6,13 @@ import { selectReminderCandidates } from './candidates.js';
 // attempt_count limits the sends. pg-boss's limit is higher, so that a crash or a database outage costs no attempt.
 const JOB_RETRY_LIMIT = 10;
 
+// Keeps each statement far below the statement timeout, however many reminders are due at once.
+const CLAIM_BATCH_SIZE = 5000;
+
 /**
- * Logs the reminders that have come due at `now`, enqueues their deliveries on `configuredChannels`, and resolves to
- * those reminders. Only the scan that inserts a reminder's 'in_app' row does so: concurrent scans send it once, and a
- * channel that is turned on later gets no backlog.
+ * Logs one batch of the reminders that have come due at `now`, enqueues their deliveries on `configuredChannels`, and
+ * resolves to those reminders. Only the scan that inserts a reminder's 'in_app' row does so: concurrent scans send it
+ * once, and a channel that is turned on later gets no backlog.
  */
 export async function claimDueReminders(client, now, configuredChannels) {
     const jobRows = sql`
@@ -18,7 +21,12 @@ export async function claimDueReminders(client, now, configuredChannels) {
     const statement = sql`
         WITH due AS (
             SELECT * FROM ${selectReminderCandidates(now)} AS candidates
-            WHERE target_at - make_interval(mins => lead_minutes) <= ${now}
+            WHERE target_at - make_interval(mins => lead_minutes) <= ${now} AND NOT EXISTS (
+                SELECT FROM reminder_logs
+                WHERE (target_id, member_id, kind, target_at, channel) =
+                    (candidates.target_id, candidates.member_id, candidates.kind, candidates.target_at, 'in_app')
+            )
+            LIMIT ${CLAIM_BATCH_SIZE}
         ), claims AS (
             INSERT INTO reminder_logs
                 (target_type, target_id, target_at, member_id, kind, channel, status, attempt_count, sent_at)

@@ -5,16 +5,24 @@ import { buildNotificationInsert } from '../notifications/repository.js';
 import { buildReminderNotification } from './messages.js';
 import { claimDueReminders } from './repository.js';
 
-/**
- * Stores the log rows, the in-app notification and the delivery jobs of each reminder that has come due, in one
- * transaction, and resolves to the number of reminders. `server` needs only `pool`, `clock` and the senders.
- */
-export function enqueueDueReminders(server) {
-    const now = server.clock.now();
-    const channels = DELIVERY_CHANNELS.filter((channel) => getConfiguredChannels(server)[channel]);
-    return withTransaction(server.pool, async (transaction) => {
+/** Stores the log rows, the in-app notifications and the delivery jobs of one batch together, and returns its size. */
+function enqueueReminderBatch(pool, now, channels) {
+    return withTransaction(pool, async (transaction) => {
         const reminders = await claimDueReminders(transaction, now, channels);
         transaction.enqueue(buildNotificationInsert(reminders.map(buildReminderNotification), now));
         return reminders.length;
     });
+}
+
+/** Runs one scan, and resolves to the number of new reminders. `server` needs only `pool`, `clock` and the senders. */
+export async function enqueueDueReminders(server) {
+    const now = server.clock.now();
+    const channels = DELIVERY_CHANNELS.filter((channel) => getConfiguredChannels(server)[channel]);
+    let reminderCount = 0;
+    let batchSize;
+    do {
+        batchSize = await enqueueReminderBatch(server.pool, now, channels);
+        reminderCount += batchSize;
+    } while (batchSize > 0);
+    return reminderCount;
 }

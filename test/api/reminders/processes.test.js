@@ -2,15 +2,19 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { createBoss } from '@crewdue/server/jobs/jobQueue';
 import { enqueueDueReminders } from '@crewdue/server/reminders/scan';
+import { drainDeliveryQueues } from '../../support/deliveryJobs.js';
 import { startLoopbackCrm } from '../../support/loopbackCrm.js';
 import { startLoopbackSmtp } from '../../support/loopbackSmtp.js';
+import { listEmails } from '../../support/notificationFixtures.js';
 import { buildProductionEnv, runScript, startServerProcess } from '../../support/serverProcess.js';
 import { insertTasks } from '../../support/taskFixtures.js';
 import { createTestServer } from '../../support/testServer.js';
 import { waitUntil } from '../../support/waitUntil.js';
+import { startDatabaseProxy } from '../operation/databaseProxy.js';
+import { lockTable } from '../operation/tableLock.js';
 import { buildRelativeTimestamp, insertRecipient, listReminderTitles, MINUTE_MS } from './fixtures.js';
 
-// More than one server sends at a time, so some jobs are active while others wait.
+// More titles than a worker's concurrency limit, so some jobs are active while others wait.
 const TITLES = Array.from({ length: 30 }, (_, index) => `Task ${index}`).sort();
 
 const testServer = await createTestServer();
@@ -27,8 +31,8 @@ async function createDeployment(context, smtpOptions) {
         SMTP_URL: smtp.url,
         EMAIL_FROM: 'reminders@example.test',
     };
-    async function startInstance() {
-        const instance = await startServerProcess(env);
+    async function startInstance(envOverrides) {
+        const instance = await startServerProcess({ ...env, ...envOverrides });
         context.after(instance.stop);
         return instance;
     }
@@ -62,15 +66,15 @@ test('simultaneous scans and two delivering servers send each reminder once', as
     await assertEachReminderSentOnce(smtp, member);
 });
 
-test('enqueue-reminders sends nothing itself, and the next server to start delivers', async (context) => {
-    const { smtp, env, startInstance } = await createDeployment(context);
+test('enqueue-reminders sends nothing itself, and leaves the messages to a server', async (context) => {
+    const { smtp, env } = await createDeployment(context);
     const member = await insertDueTasks();
     const result = await runScript('server/src/commands/enqueueReminders.js', env);
     assert.deepEqual(result, { exitCode: 0, output: 'Reminders enqueued: 30\n' });
     assert.deepEqual(smtp.messages, []);
 
-    await startInstance();
-    await assertEachReminderSentOnce(smtp, member);
+    await drainDeliveryQueues(testServer);
+    assert.equal(listEmails(testServer, member).length, 30);
 });
 
 test('a server that is killed between its scheduled scan and the send loses no reminder', async (context) => {
@@ -99,5 +103,24 @@ test('a server that is killed between its scheduled scan and the send loses no r
     await boss.expire();
     await pool.query(`UPDATE pgboss.job SET start_after = start_after - interval '5 minutes'`);
     await startInstance();
+    await assertEachReminderSentOnce(smtp, member);
+});
+
+test('a server that loses its database during a scan stays up, and its next scan sends the reminders', async (context) => {
+    const { smtp, env, startInstance } = await createDeployment(context);
+    const proxy = await startDatabaseProxy(env.DATABASE_URL);
+    const instance = await startInstance({ DATABASE_URL: proxy.databaseUrl });
+    context.after(() => proxy.stop());
+    const lock = await lockTable(env.DATABASE_URL, 'reminder_logs');
+    const member = await insertDueTasks();
+    await boss.send('reminder-scan');
+    await lock.waitForBlockedStatement();
+    proxy.stop();
+    await waitUntil(() => instance.output.includes('Scheduled job failed'));
+    await lock.release();
+    assert.equal((await instance.request(null, 'GET', '/health')).status, 503);
+
+    await proxy.restart();
+    await boss.send('reminder-scan');
     await assertEachReminderSentOnce(smtp, member);
 });
