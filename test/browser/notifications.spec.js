@@ -9,10 +9,7 @@ import { createTask } from '../support/taskFixtures.js';
 import { expectAccessiblePage } from './support/accessibility.js';
 import { expect, test } from './support/fixtures.js';
 import { setAirplaneMode } from './support/network.js';
-
-function getButton(page, name) {
-    return page.getByRole('button', { name, exact: true });
-}
+import { getButton } from './support/taskScreens.js';
 
 function getSwitch(page, name) {
     return page.getByRole('switch', { name });

@@ -9,8 +9,8 @@ import { shortenText } from '../utils/shortenText.js';
 import { usePlatformModules } from './usePlatformModules.js';
 import { useApiClient, useRefreshAll } from './useServerQuery.js';
 
-const MAX_TOAST_TITLE_LENGTH = 60;
-const MAX_TOAST_BODY_LENGTH = 100;
+const MAX_TOAST_TITLE_LENGTH = 32;
+const MAX_TOAST_BODY_LENGTH = 70;
 
 /** Opens the item of a tapped push. A push that arrives in the foreground shows a toast and refreshes the screen. */
 export function usePushReceipt() {
@@ -35,7 +35,7 @@ export function usePushReceipt() {
             return;
         }
         enqueueToast({
-            message: `${shortenText(push.title, MAX_TOAST_TITLE_LENGTH)}\n${shortenText(push.body, MAX_TOAST_BODY_LENGTH)}`,
+            message: `“${shortenText(push.title, MAX_TOAST_TITLE_LENGTH)}”\n${shortenText(push.body, MAX_TOAST_BODY_LENGTH)}`,
             actionLabel: 'Open',
             onAction: () => openTarget(target),
         });

@@ -1,10 +1,10 @@
 import { LEAD_MINUTES_OPTIONS } from '@crewdue/domain/preferences/rules';
 import { AppText } from '../../components/AppText.jsx';
 import { Card } from '../../components/Card.jsx';
-import { ChoiceChips } from '../../components/ChoiceChips.jsx';
 import { QueryFallback } from '../../components/QueryFallback.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { ScreenScrollView } from '../../components/ScreenContent.jsx';
+import { SegmentedControl } from '../../components/SegmentedControl.jsx';
 import { ListSkeleton } from '../../components/Skeleton.jsx';
 import { usePreferences } from '../../hooks/usePreferences.js';
 import { useRefreshAll } from '../../hooks/useServerQuery.js';
@@ -29,7 +29,7 @@ export function SettingsScreen() {
                             <AppText variant="caption" color="textSecondary">
                                 How long before a task is due or a meeting starts.
                             </AppText>
-                            <ChoiceChips
+                            <SegmentedControl
                                 label="Reminder lead time"
                                 options={LEAD_TIME_OPTIONS}
                                 value={preferences.lead_minutes}

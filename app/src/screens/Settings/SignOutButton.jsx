@@ -10,7 +10,9 @@ function describeSignOutRisk(pendingWriteCount, isOnline) {
     if (pendingWriteCount > 0) {
         return `You have ${formatQuantity(pendingWriteCount, 'change')} waiting to sync, which will be lost if you sign out now.`;
     }
-    return isOnline ? null : 'You will need a connection to sign in again.';
+    return isOnline
+        ? null
+        : 'You will need a connection to sign in again, and pushes stop only once this app is back online.';
 }
 
 /** Signs out at once, unless that would discard queued writes or the member could not sign in again. */
