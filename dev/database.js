@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
+import { describeDatabaseError } from '@crewdue/server/database/availability';
 import { CommandError } from '@crewdue/server/runCommand';
 import pg from 'pg';
 
@@ -33,7 +34,7 @@ async function queryServer(text, values) {
     } catch (error) {
         throw new CommandError(
             `Cannot connect to PostgreSQL at ${client.host}:${client.port} as "${client.user}": ` +
-                `${error.message || error.code}. Start PostgreSQL, or set DATABASE_URL, such as ${EXAMPLE_URL}`,
+                `${describeDatabaseError(error)}. Start PostgreSQL, or set DATABASE_URL, such as ${EXAMPLE_URL}`,
         );
     }
     try {

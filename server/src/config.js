@@ -44,6 +44,11 @@ function isSenderAddress(text) {
     return /^([^<>]*<[^\s@<>,]+@[^\s@<>,]+>|[^\s@<>,]+@[^\s@<>,]+)$/.test(text);
 }
 
+function isUnambiguousTimezone(text) {
+    // ICU also accepts abbreviations, and reads BST as Bangladesh.
+    return isTimezoneName(text) && /\/|^UTC$/i.test(text);
+}
+
 function splitList(text) {
     return text.split(/[\s,]+/).filter(Boolean);
 }
@@ -53,7 +58,7 @@ const addressListSchema = z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cid
 const coreVariablesSchema = z.object({
     DATABASE_URL: buildVariableSchema('a URL such as postgres://user:password@host/database', isDatabaseUrl),
     ORGANISATION_NAME: buildVariableSchema("the organisation's name"),
-    ORGANISATION_TIMEZONE: buildVariableSchema('an IANA timezone name such as Europe/London', isTimezoneName),
+    ORGANISATION_TIMEZONE: buildVariableSchema('an IANA timezone name such as Europe/London', isUnambiguousTimezone),
     HOST: buildVariableSchema('an IP address or a host name', (text) => /^[\w.:%-]+$/.test(text)).default('127.0.0.1'),
     PORT: buildIntegerSchema(1, 65535).default(3000),
     WEEK_START_DAY: buildChoiceSchema(WEEK_START_DAYS).default('monday'),

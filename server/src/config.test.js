@@ -12,7 +12,7 @@ const REQUIRED_ENV = {
     CRM_API_KEY: 'key',
 };
 
-function getErrorMessage(env) {
+function describeConfigFailure(env) {
     try {
         loadConfig({ ...REQUIRED_ENV, ...env });
         return null;
@@ -55,13 +55,13 @@ test('values are accepted as operators type them', () => {
 test('one error names every missing variable', () => {
     const unsetEnv = Object.fromEntries(Object.keys(REQUIRED_ENV).map((name) => [name, undefined]));
 
-    assert.deepEqual(getErrorMessage(unsetEnv).match(/^\w+(?= is not set)/gm), Object.keys(REQUIRED_ENV));
+    assert.deepEqual(describeConfigFailure(unsetEnv).match(/^\w+(?= is not set)/gm), Object.keys(REQUIRED_ENV));
 });
 
 test('an error quotes the received value unless it can hold a credential', () => {
-    assert.equal(getErrorMessage({ PORT: 'abc' }), 'PORT must be an integer from 1 to 65535, received "abc"');
+    assert.equal(describeConfigFailure({ PORT: 'abc' }), 'PORT must be an integer from 1 to 65535, received "abc"');
     for (const name of ['DATABASE_URL', 'CRM_URL', 'CRM_API_KEY', 'SMTP_URL', 'SMS_URL_TEMPLATE', 'PUSH_RELAY_URL']) {
-        const message = getErrorMessage({ [name]: 'a hunter2' });
+        const message = describeConfigFailure({ [name]: 'a hunter2' });
         assert.ok(message.startsWith(`${name} must be`), message);
         assert.doesNotMatch(message, /hunter2/);
     }
@@ -69,7 +69,7 @@ test('an error quotes the received value unless it can hold a credential', () =>
 
 const MALFORMED_VALUES = {
     DATABASE_URL: ['mysql://db.example.com/crewdue', 'postgres://db.example.com:port/crewdue'],
-    ORGANISATION_TIMEZONE: ['London', '+02:00'],
+    ORGANISATION_TIMEZONE: ['London', 'BST', '+02:00'],
     CRM_URL: ['crm.example.com', 'https://user:password@crm.example.com'],
     CRM_ALLOW_HTTP: ['yes'],
     HOST: ['http://localhost'],
@@ -85,29 +85,35 @@ const MALFORMED_VALUES = {
 for (const [name, values] of Object.entries(MALFORMED_VALUES)) {
     test(`a malformed ${name} gives one line that names it`, () => {
         for (const value of values) {
-            assert.match(getErrorMessage({ [name]: value }) ?? `Accepted ${value}`, new RegExp(`^${name} must .*$`));
+            assert.match(
+                describeConfigFailure({ [name]: value }) ?? `Accepted ${value}`,
+                new RegExp(`^${name} must .*$`),
+            );
         }
     });
 }
 
 test('a half-configured channel names the missing variable', () => {
     assert.equal(
-        getErrorMessage({ SMTP_URL: 'smtp://mail.example.com' }),
+        describeConfigFailure({ SMTP_URL: 'smtp://mail.example.com' }),
         'EMAIL_FROM is not set: SMTP_URL requires it',
     );
-    assert.equal(getErrorMessage({ PUSH_IOS_TOPIC: 'a.b' }), 'PUSH_RELAY_URL is not set: PUSH_IOS_TOPIC requires it');
+    assert.equal(
+        describeConfigFailure({ PUSH_IOS_TOPIC: 'a.b' }),
+        'PUSH_RELAY_URL is not set: PUSH_IOS_TOPIC requires it',
+    );
 });
 
 test('a plain HTTP CRM_URL must be loopback unless CRM_ALLOW_HTTP is true', () => {
     for (const host of ['localhost:8080', '127.0.0.1', '[::1]']) {
-        assert.equal(getErrorMessage({ CRM_URL: `http://${host}` }), null);
+        assert.equal(describeConfigFailure({ CRM_URL: `http://${host}` }), null);
     }
     for (const host of ['crm.example.com', '192.0.2.1', '127.0.0.1.example.com', 'localhost.example.com']) {
         assert.match(
-            getErrorMessage({ CRM_URL: `HTTP://${host}`, CRM_ALLOW_HTTP: 'false' }),
+            describeConfigFailure({ CRM_URL: `HTTP://${host}`, CRM_ALLOW_HTTP: 'false' }),
             /^CRM_URL .* CRM_ALLOW_HTTP/,
         );
-        assert.equal(getErrorMessage({ CRM_URL: `http://${host}`, CRM_ALLOW_HTTP: 'true' }), null);
+        assert.equal(describeConfigFailure({ CRM_URL: `http://${host}`, CRM_ALLOW_HTTP: 'true' }), null);
     }
 });
 

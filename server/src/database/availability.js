@@ -19,3 +19,12 @@ export function isDatabaseUnavailable(error) {
     }
     return error.syscall !== undefined || CONNECTION_ERROR_MESSAGE.test(error.message);
 }
+
+/** Returns the cause of a failed connection or migration as one line. */
+export function describeDatabaseError(error) {
+    if (error.message.includes('client password must be')) {
+        return 'PostgreSQL requires a password and the URL has none';
+    }
+    // An AggregateError has no message, and node-pg-migrate puts stack traces into its messages.
+    return error.message.split('\n')[0] || error.code;
+}

@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
 import pg from 'pg';
 import { CommandError } from '../runCommand.js';
+import { describeDatabaseError } from './availability.js';
 import { CONNECTION_TIMEOUT_MS, ignoreConnectionError } from './pool.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
@@ -37,7 +38,7 @@ export async function migrateDatabase(databaseUrl) {
             log: () => {},
         });
     } catch (error) {
-        throw new CommandError(`Cannot migrate the database at DATABASE_URL: ${error.message || error.code}`, {
+        throw new CommandError(`Cannot open or migrate the database at DATABASE_URL: ${describeDatabaseError(error)}`, {
             cause: error,
         });
     } finally {

@@ -44,11 +44,6 @@ export function sql(literals, ...expressions) {
     return new SqlFragment(segments, values);
 }
 
-/** Wraps `text` as a fragment without escaping. `text` must never derive from a request. */
-export function rawSql(text) {
-    return sql([text]);
-}
-
 export function joinSql(fragments, separator) {
     return sql([...fragments.map((_, index) => (index === 0 ? '' : separator)), ''], ...fragments);
 }

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { joinSql, rawSql, sql, withCustomPlan } from './sql.js';
+import { joinSql, sql, withCustomPlan } from './sql.js';
 
 test('sql numbers the parameters of nested fragments in order', () => {
     const conditions = joinSql([sql`a = ${"'; --"}`, sql`b = ANY(${[1, 2]})`, sql`${sql`c IS NULL`}`], ' AND ');
-    const statement = sql`SELECT ${rawSql('id')}, ${0} FROM items WHERE ${conditions} LIMIT ${null}`;
+    const statement = sql`SELECT ${sql`id`}, ${0} FROM items WHERE ${conditions} LIMIT ${null}`;
 
     assert.equal(statement.text, 'SELECT id, $1 FROM items WHERE a = $2 AND b = ANY($3) AND c IS NULL LIMIT $4');
     assert.deepEqual(statement.values, [0, "'; --", [1, 2], null]);
@@ -25,9 +25,9 @@ test('statements share a name exactly when they share their text', () => {
 });
 
 test('the number of prepared statements is bounded', () => {
-    const names = Array.from({ length: 1_000 }, (_, index) => rawSql(`SELECT ${index}`).name);
+    const names = Array.from({ length: 1_000 }, (_, index) => sql([`SELECT ${index}`]).name);
 
     assert.equal(typeof names[0], 'string');
     assert.equal(names.at(-1), undefined);
-    assert.equal(rawSql('SELECT 0').name, names[0]);
+    assert.equal(sql`SELECT 0`.name, names[0]);
 });

@@ -1,12 +1,9 @@
 import { memberListResponseSchema, profileResponseSchema } from '@crewdue/domain/accounts/responses';
+import { getConfiguredChannels } from '../integrations/senders.js';
 import { listMembers } from './repository.js';
 
 export default async function registerMemberRoutes(server) {
-    const configuredChannels = {
-        push: Boolean(server.pushSender),
-        email: Boolean(server.emailSender),
-        sms: Boolean(server.smsSender),
-    };
+    const configuredChannels = getConfiguredChannels(server);
 
     server.get(
         '/me',
