@@ -1,0 +1,70 @@
+// Behaviour that the browser tests cannot reach: Android's back button, pull to refresh, haptics and render errors.
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
+import { Modal, RefreshControl } from 'react-native';
+import { pressButton, renderSignedInApp, setUpAppTests } from './jest/renderApp.jsx';
+import { SettingsScreen } from './src/screens/Settings/SettingsScreen.jsx';
+
+jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn() }));
+jest.mock('./src/screens/Settings/SettingsScreen.jsx');
+
+const context = setUpAppTests();
+
+function createTask(title) {
+    const body = { title, assignee_ids: [context.member.id], due_at: '2099-01-01T00:00:00Z' };
+    return context.fakeServer.request(context.member, 'POST', '/tasks', { body }).body;
+}
+
+function readTaskState(task) {
+    return context.fakeServer.request(context.member, 'GET', `/tasks/${task.id}`).body.state;
+}
+
+test('the system back button closes a sheet and stays on the screen', async () => {
+    createTask('Check the boiler');
+    await renderSignedInApp(context);
+    await pressButton(/Check the boiler/);
+    await screen.findByRole('button', { name: 'Mark done' });
+    await pressButton('To do, change state');
+    expect(screen.getByRole('button', { name: 'Cancelled' })).toBeOnTheScreen();
+
+    // While a Modal is shown, Android sends the back button to its onRequestClose instead of to BackHandler.
+    await act(async () => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+
+    expect(screen.queryByRole('button', { name: 'Cancelled' })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Mark done' })).toBeOnTheScreen();
+});
+
+test('pull to refresh loads a task that was created elsewhere', async () => {
+    await renderSignedInApp(context);
+    await screen.findByText('No tasks yet — tap + to create one');
+    createTask('Check the boiler');
+
+    act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+    expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(true);
+    await waitFor(() => expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false));
+    expect(await screen.findByText('Check the boiler', {}, { timeout: 20_000 })).toBeOnTheScreen();
+});
+
+test('a render error shows the recovery screen, and a queued state change is still sent', async () => {
+    const task = createTask('Check the boiler');
+    const { setOnline } = await renderSignedInApp(context);
+    await pressButton('To do, change state');
+    await setOnline(false);
+    await pressButton('In progress');
+    await waitFor(() => expect(impactAsync).toHaveBeenCalledWith('light'));
+
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    SettingsScreen.mockImplementation(() => {
+        throw new Error('Injected render error');
+    });
+    await pressButton('Settings');
+    expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+    consoleError.mockRestore();
+
+    await pressButton('Back to tasks');
+    expect(await screen.findByText('Not synced')).toBeOnTheScreen();
+    expect(readTaskState(task)).toBe('todo');
+    await setOnline(true);
+    await waitFor(() => expect(readTaskState(task)).toBe('in_progress'));
+});
