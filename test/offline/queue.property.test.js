@@ -81,11 +81,12 @@ function hasRejectionCause({ writesById, contestedIds, inactiveMember }, write) 
 
 /** A write that nothing can reject is on screen at every moment: pending, in flight, acknowledged or restored. */
 function assertWritesAreDisplayed(run) {
+    const displayedItems = [...run.device.readList('task'), ...run.device.readList('meeting')];
     for (const { targetType, targetId } of run.targets) {
         const writes = [...run.writesById.values()].filter(
             (write) => write.targetId === targetId && !hasRejectionCause(run, write),
         );
-        const item = run.device.readList(targetType).find(({ id }) => id === targetId);
+        const item = displayedItems.find(({ id }) => id === targetId);
         if (writes.some(({ action }) => action === 'delete')) {
             assert.equal(item, undefined);
         } else if (writes.length > 0) {

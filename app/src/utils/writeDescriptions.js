@@ -1,4 +1,5 @@
 import { describeError } from './errorMessages.js';
+import { shortenText } from './shortenText.js';
 import { formatQuantity } from './textFormats.js';
 
 const MAX_TOAST_TITLE_LENGTH = 40;
@@ -20,16 +21,9 @@ export function describeWrite({ targetType, action, title }) {
     return `${action === 'create' ? `New ${targetType}` : ACTION_PHRASES[action]} “${title}”`;
 }
 
-function shortenTitle(title) {
-    const codePoints = Array.from(title);
-    return codePoints.length > MAX_TOAST_TITLE_LENGTH
-        ? `${codePoints.slice(0, MAX_TOAST_TITLE_LENGTH).join('')}…`
-        : title;
-}
-
 /** Returns the toast for a rejected write and the `dependentCount` later writes that were dropped with it. */
 export function describeRejectedWrite(write, dependentCount) {
-    const subject = describeWrite({ ...write, title: shortenTitle(write.title) });
+    const subject = describeWrite({ ...write, title: shortenText(write.title, MAX_TOAST_TITLE_LENGTH) });
     const predicate = dependentCount > 0 ? `and ${formatChangeCount(dependentCount)} to it were` : 'was';
     return `${subject} ${predicate} not saved. ${describeError(write.error)}`;
 }

@@ -55,7 +55,8 @@ export function createItemCache({ queryClient, getMember }) {
     }
 
     function buildFilterPredicate(targetType, filter) {
-        const membersById = indexReferenceList(queryClient.getQueryData(MEMBERS_QUERY.queryKey) ?? []);
+        const membersById =
+            filter.needs_reassignment && indexReferenceList(queryClient.getQueryData(MEMBERS_QUERY.queryKey) ?? []);
         const context = { member: getMember(), now: new Date(), membersById };
         return (item) => item !== null && FILTER_PREDICATES[targetType](item, filter, context);
     }
