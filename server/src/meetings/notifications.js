@@ -42,7 +42,8 @@ function describeLocationChange(from, to) {
     if (!from || !to) {
         return to ? `Location: ${to}` : `Location removed (was ${from})`;
     }
-    return from === to ? `New link: ${to}` : `${from} → ${to}`;
+    // Two links on one host have the same short form.
+    return from === to ? `Location updated: ${to}` : `${from} → ${to}`;
 }
 
 function buildChangeNotices(actor, previousMeeting, meeting, memberIds, requestedState) {

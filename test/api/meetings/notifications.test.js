@@ -65,7 +65,7 @@ const CHANGE_CASES = [
     [{ location: 'Room 7' }, 'Ana changed this meeting · Location: Room 7', { location: null }],
     [
         { location: 'https://meet.example.com/b' },
-        'Ana changed this meeting · New link: meet.example.com',
+        'Ana changed this meeting · Location updated: meet.example.com',
         { location: 'https://meet.example.com/a' },
     ],
     [buildTimeRange(14), 'Ana changed this meeting · New time: Mon 4 Mar 2030, 15:00 CET'],
