@@ -95,8 +95,9 @@ BEGIN
         ), organisers (id) AS (
             (SELECT organiser_id FROM uses ORDER BY 1 LIMIT 1)
             UNION ALL
-            SELECT successor.organiser_id FROM organisers,
-                LATERAL (SELECT organiser_id FROM uses WHERE organiser_id > organisers.id ORDER BY 1 LIMIT 1) AS successor
+            SELECT successor.organiser_id FROM organisers, LATERAL (
+                SELECT organiser_id FROM uses WHERE organiser_id > organisers.id ORDER BY 1 LIMIT 1
+            ) AS successor
         )
         UPDATE physical_locations SET is_shared = NOT is_shared
         WHERE org_id = affected.org_id AND conflict_hash = affected.conflict_hash
@@ -111,5 +112,8 @@ FOR EACH ROW EXECUTE FUNCTION refresh_physical_locations();
 
 CREATE TRIGGER meetings_location_update AFTER UPDATE ON meetings
 FOR EACH ROW
-WHEN ((OLD.conflict_hash, OLD.organiser_id, OLD.deleted) IS DISTINCT FROM (NEW.conflict_hash, NEW.organiser_id, NEW.deleted))
+WHEN (
+    (OLD.conflict_hash, OLD.organiser_id, OLD.deleted)
+    IS DISTINCT FROM (NEW.conflict_hash, NEW.organiser_id, NEW.deleted)
+)
 EXECUTE FUNCTION refresh_physical_locations();

@@ -3,7 +3,7 @@ import { collectFieldErrors } from '../validation/fieldErrors.js';
 import { isMeetingFinal, listAttendeeIds } from './rules.js';
 import { meetingInvariantsSchema } from './schemas.js';
 
-export const EDITABLE_MEETING_FIELDS = ['title', 'start_at', 'end_at', 'location', 'notes', 'attendee_ids', 'state'];
+const EDITABLE_MEETING_FIELDS = ['title', 'start_at', 'end_at', 'location', 'notes', 'attendee_ids', 'state'];
 
 /** A meeting's attendees are a set without its organiser, which the API always lists in ascending order. */
 function normaliseAttendeeIds(attendeeIds, organiserId) {

@@ -28,7 +28,8 @@ export async function listLocationSuggestions(database, actor, now) {
             ) AS latest_meetings
             GROUP BY suggestion_hash
         ), shared AS (
-            -- For an entirely physical location, conflict_hash equals suggestion_hash.
+            -- For an entirely physical location, conflict_hash equals suggestion_hash. A location that only
+            -- colleagues use scores a tenth of one own use.
             SELECT conflict_hash AS hash, latest_uses.*
             FROM physical_locations, LATERAL (
                 SELECT mode() WITHIN GROUP (ORDER BY physical_location COLLATE "C") AS location,
@@ -45,7 +46,8 @@ export async function listLocationSuggestions(database, actor, now) {
         ), ranked AS (
             SELECT coalesce(own.location, shared.location) AS location, shared.hash IS NOT NULL AS is_shared,
                 row_number() OVER (
-                    ORDER BY coalesce(own.score, shared.score) DESC, own.updated_at DESC NULLS LAST, shared.location, hash
+                    ORDER BY coalesce(own.score, shared.score) DESC, own.updated_at DESC NULLS LAST,
+                        shared.location, hash
                 ) AS rank
             FROM own FULL JOIN shared USING (hash)
         )

@@ -18,7 +18,9 @@ function buildMutableValues(organisation, meeting) {
 export async function insertMeetingRow(transaction, organisation, meeting) {
     const { rowCount } = await transaction.query(sql`
         INSERT INTO meetings (id, org_id, organiser_id, ${MUTABLE_COLUMNS})
-        VALUES (${meeting.id}, ${organisation.id}, ${meeting.organiser_id}, ${buildMutableValues(organisation, meeting)})
+        VALUES (
+            ${meeting.id}, ${organisation.id}, ${meeting.organiser_id}, ${buildMutableValues(organisation, meeting)}
+        )
         ON CONFLICT (id) DO NOTHING`);
     if (rowCount === 0) {
         throw new AlreadyExistsError(`A meeting with id ${meeting.id} already exists`);

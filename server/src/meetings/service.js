@@ -64,7 +64,7 @@ export async function editMeeting(context, meetingId, patch) {
     const { transaction, actor, now } = context;
     const previousMeeting = await lockEditableMeeting(context, meetingId);
     if (patch.updated_at !== previousMeeting.updated_at) {
-        const message = `updated_at is ${patch.updated_at}, but the meeting was updated at ${previousMeeting.updated_at}`;
+        const message = `updated_at is ${patch.updated_at}, but the meeting's is ${previousMeeting.updated_at}`;
         throw new ConflictError(message, previousMeeting);
     }
     const patchError = findMeetingPatchError(previousMeeting, patch, now);
