@@ -53,14 +53,16 @@ export function Highlights({ progress, filter }) {
                 title="Overdue"
                 filter={buildOverdueFilter(filter, progress.generated_at)}
             />
-            <Highlight
-                icon={trend.icon}
-                color={trend.color}
-                headline={trend.label}
-                detail={`${formatCount(pace.lastWeek.done_count)} done last week${filter.due_from ? ', any due date' : ''}`}
-                title="Done last week"
-                filter={buildWeekFilter(filter, pace.lastWeek)}
-            />
+            {pace.lastWeek.done_count + pace.precedingWeek.done_count > 0 && (
+                <Highlight
+                    icon={trend.icon}
+                    color={trend.color}
+                    headline={trend.label}
+                    detail={`${formatCount(pace.lastWeek.done_count)} done last week${filter.due_from ? ', any due date' : ''}`}
+                    title="Done last week"
+                    filter={buildWeekFilter(filter, pace.lastWeek)}
+                />
+            )}
             {total.done_count > 0 && (
                 <Highlight
                     icon="clock"

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Rect, Text as SvgText } from 'react-native-svg';
+import { AppText } from '../../components/AppText.jsx';
 import { FONT_FAMILIES } from '../../constants/typography.js';
 import { useColors } from '../../hooks/useTheme.js';
-import { formatCount } from '../../utils/textFormats.js';
 import { BASELINE_Y, CHART_FONT_SIZE, CHART_HEIGHT, CHART_INSET, computeChartLayout } from './chartLayout.js';
 import { WeekLink } from './WeekList.jsx';
 
@@ -73,8 +73,8 @@ function WeekColumn({ week, column, barWidth }) {
 export function WeeklyChart({ weeks, averageCount, filter }) {
     const colors = useColors();
     const [width, setWidth] = useState(0);
-    const values = weeks.map((week) => ({ count: week.done_count, text: formatCount(week.done_count) }));
-    const layout = width > 0 && computeChartLayout(values, averageCount, width);
+    const doneCounts = weeks.map((week) => week.done_count);
+    const layout = width > 0 && computeChartLayout(doneCounts, averageCount, width);
     return (
         <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)} style={styles.chart}>
             <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -101,6 +101,11 @@ export function WeeklyChart({ weeks, averageCount, filter }) {
                     </Svg>
                 )}
             </View>
+            {doneCounts.every((count) => count === 0) && (
+                <AppText color="textSecondary" style={styles.emptyText}>
+                    No tasks done in these weeks
+                </AppText>
+            )}
             {weeks.map((week) => (
                 <WeekLink key={week.start_at} week={week} filter={filter} style={styles.column} />
             ))}
@@ -115,5 +120,6 @@ const styles = StyleSheet.create({
         marginHorizontal: -CHART_INSET,
         paddingHorizontal: CHART_INSET,
     },
+    emptyText: { position: 'absolute', top: BASELINE_Y / 3, right: 0, left: 0, textAlign: 'center' },
     column: { flex: 1, minWidth: 0 },
 });
