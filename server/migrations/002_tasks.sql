@@ -55,7 +55,7 @@ CREATE TABLE tasks (
     -- Urgent first, so that one ascending index and one row comparison serve the list order.
     priority_rank smallint NOT NULL
         GENERATED ALWAYS AS (array_position('{urgent,high,normal,low}', priority)) STORED,
-    search_text text NOT NULL GENERATED ALWAYS AS (fold_search_text(title)) STORED,
+    search_text text COLLATE "C" NOT NULL GENERATED ALWAYS AS (fold_search_text(title)) STORED,
     FOREIGN KEY (org_id, project_id) REFERENCES projects (org_id, id),
     FOREIGN KEY (org_id, creator_id) REFERENCES members (org_id, id),
     CONSTRAINT tasks_due_after_start CHECK (due_at > start_at),
@@ -77,6 +77,9 @@ CREATE INDEX tasks_project_idx ON tasks (project_id, state) WHERE NOT deleted;
 -- Every search scans the pending list, so it is limited to 256 kB instead of the default 4 MB.
 CREATE INDEX tasks_search_idx ON tasks USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 256)
     WHERE NOT deleted;
+-- For searches too short to have a trigram. Not partial: the planner ignores the statistics of a partial index.
+CREATE INDEX tasks_characters_idx ON tasks USING gin (string_to_array(search_text, NULL))
+    WITH (gin_pending_list_limit = 256);
 
 CREATE TABLE task_assignees (
     task_id uuid NOT NULL REFERENCES tasks ON DELETE CASCADE,

@@ -8,6 +8,9 @@ import { ForbiddenError } from '../errors.js';
 export const IS_TASK_OPEN = sql`tasks.state IN ('todo', 'in_progress')`;
 export const IS_TASK_CLOSED = sql`tasks.state IN ('done', 'cancelled')`;
 
+const LIKE_METACHARACTERS = /[\\%_]/g;
+const TRIGRAM = /[\p{L}\p{N}]{3}/u;
+
 function buildAssigneeCondition(memberId) {
     return sql`tasks.assignee_ids @> ARRAY[${memberId}::uuid]`;
 }
@@ -25,9 +28,15 @@ function buildReassignmentCondition(organisationId) {
         AND tasks.assignee_ids <@ ARRAY(SELECT id FROM members WHERE org_id = ${organisationId} AND NOT active)`;
 }
 
-function buildSearchCondition(searchText) {
-    const escapedText = foldSearchText(searchText).replace(/[\\%_]/g, '\\$&');
-    return sql`tasks.search_text LIKE ${`%${escapedText}%`}`;
+function buildSearchCondition(searchText, { scope }) {
+    const foldedText = foldSearchText(searchText);
+    const pattern = `%${foldedText.replace(LIKE_METACHARACTERS, '\\$&')}%`;
+    const condition = sql`tasks.search_text LIKE ${pattern}`;
+    if (scope !== 'all' || TRIGRAM.test(foldedText)) {
+        return condition;
+    }
+    // Neither a member's nor the trigram index applies. This implied condition makes tasks_characters_idx usable.
+    return sql`${condition} AND string_to_array(tasks.search_text, NULL) @> ${[...new Set(foldedText)]}`;
 }
 
 const SCOPE_CONDITIONS = {
@@ -73,9 +82,10 @@ export function resolveScope(actor, filter) {
  * `matchesTaskFilter`. Lists, single tasks and progress all use it, so they cannot disagree.
  */
 export function buildTaskCondition(actor, filter = {}, now = undefined) {
-    const scopedFilter = { ...filter, scope: resolveScope(actor, filter) };
+    const scope = resolveScope(actor, filter);
+    const scopedFilter = { ...filter, scope };
     const conditions = listSetParameters(scopedFilter).map((parameter) =>
-        PARAMETER_CONDITIONS[parameter](scopedFilter[parameter], { actor, now }),
+        PARAMETER_CONDITIONS[parameter](scopedFilter[parameter], { actor, now, scope }),
     );
     return sql`tasks.org_id = ${actor.org_id} AND NOT tasks.deleted AND ${joinSql(conditions, ' AND ')}`;
 }
