@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MEMBERS_QUERY, PROJECTS_QUERY } from '@crewdue/app/src/stores/cache/referenceQueries.js';
-import { insertMeeting } from '../support/meetingFixtures.js';
+import { buildMeetingBody, insertMeeting } from '../support/meetingFixtures.js';
 import { buildTaskBody, createTask, requestTaskEdit } from '../support/taskFixtures.js';
 import { holdNextResponse, startScenario } from './support/scenario.js';
 
@@ -51,6 +51,27 @@ test('an acknowledged write stays on screen when an older list response arrives,
     recordState();
     assert.deepEqual([...displayedStates], ['done']);
     assert.deepEqual(listTitles(device.readList('task', { state: ['done'] })), ['Order tiles']);
+});
+
+test('the first load of a list completes during a replay, and includes the writes that overtook it', async (context) => {
+    const { member, task, device } = await startScenario(context);
+    const heldResponse = holdNextResponse(device);
+    const firstLoad = device.loadList('task', { scope: 'own' });
+    const releaseResponse = await heldResponse;
+    device.setNetwork(false);
+    device.interceptRequest = async (config, sendRequest) => {
+        if (config.url === '/meetings') {
+            releaseResponse();
+            await firstLoad;
+        }
+        return sendRequest(config);
+    };
+    await device.actions.enqueueTaskCreate(buildTaskBody(member, { title: 'Fit doors' }));
+    await device.actions.enqueueTaskDelete(task);
+    await device.actions.enqueueMeetingCreate(buildMeetingBody());
+
+    await device.replayQueue();
+    assert.deepEqual(listTitles((await firstLoad).pages[0].items), ['Fit doors']);
 });
 
 test('a slow list response does not replace a newer copy of a task', async (context) => {

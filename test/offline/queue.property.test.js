@@ -9,7 +9,7 @@ import { COLLEAGUE_FIELDS, SEQUENCE_STEPS, skipEventLoopTurns } from './support/
 const SEED = 20270108;
 const SEQUENCE_COUNT = 1000;
 
-// Latencies are counted in turns of the event loop, which keeps a sequence reproducible.
+// Latencies are counted in turns of the event loop, so they do not depend on the speed of the machine.
 const sequenceArbitrary = fc.record({
     latencies: fc.record({ read: fc.nat(12), write: fc.nat(4), storage: fc.nat(1) }),
     steps: fc.array(

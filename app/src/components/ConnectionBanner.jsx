@@ -28,7 +28,8 @@ export function ConnectionBanner() {
     const isListOpen = useRoute().name === 'PendingWrites';
     const isOnline = useIsOnline();
     const { writes, rejectedWrites, lastFailure } = usePendingWrites();
-    const { text, fill } = useColors().tones[rejectedWrites.length > 0 ? 'error' : 'warning'];
+    const rejectedCount = rejectedWrites.length;
+    const { text, fill } = useColors().tones[rejectedCount > 0 ? 'error' : 'warning'];
     const hasWrites = writes.length > 0;
     const isSyncSlow = useIsSyncSlow(hasWrites);
 
@@ -36,8 +37,8 @@ export function ConnectionBanner() {
     const statements = [
         !isOnline && 'Offline',
         hasDelayedWrites && `${formatChangeCount(writes.length)} waiting`,
-        rejectedWrites.length > 0 && `${formatChangeCount(rejectedWrites.length)} not saved`,
-        !isOnline && !hasWrites && rejectedWrites.length === 0 && 'showing saved data',
+        rejectedCount > 0 && `${hasDelayedWrites ? rejectedCount : formatChangeCount(rejectedCount)} not saved`,
+        !isOnline && !hasWrites && rejectedCount === 0 && 'showing saved data',
     ].filter(Boolean);
     if (statements.length === 0) {
         return null;
@@ -52,7 +53,7 @@ export function ConnectionBanner() {
             </AppText>
         </>
     );
-    if (isListOpen || (!hasWrites && rejectedWrites.length === 0)) {
+    if (isListOpen || (!hasWrites && rejectedCount === 0)) {
         return <View style={style}>{content}</View>;
     }
     return (

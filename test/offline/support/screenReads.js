@@ -18,6 +18,7 @@ export function createScreenReads(getScope) {
             ...PAGED_QUERY_OPTIONS,
             ...buildListQuery(getScope().itemCache, targetType, filter, listOptions),
             pages: pageCount,
+            staleTime: 0,
         };
         return queryClient.fetchInfiniteQuery(buildQueryOptions(apiClient, query));
     }

@@ -35,60 +35,57 @@ function describeNewValue({ action, body }) {
 /** A waiting write, with the `failureCode` of its last attempt, or a rejected one with the text that was typed. */
 export function QueuedWriteCard({ write, failureCode, now, onEditAgain, onDiscard }) {
     const description = describeWrite(write);
-    const typedText = listTypedTexts(write)
-        .filter((text) => text !== write.title)
-        .join('\n');
+    // The text of a waiting write is on its item's screen, but only its text tells one comment from another.
+    const typedTexts = write.error || write.action === 'comment' ? listTypedTexts(write) : [];
     return (
         <Card>
             <View style={styles.summary}>
                 <IconDisc name={ACTION_ICONS[write.action]} tone={write.error ? 'error' : 'info'} />
-                <View style={styles.texts}>
+                <View style={styles.fill}>
                     <AppText variant="bodyStrong">{description}</AppText>
-                    <AppText variant="caption" color="textSecondary">
-                        {[describeNewValue(write), formatAge(write.createdAt, now)].filter(Boolean).join(' · ')}
-                    </AppText>
+                    {typedTexts
+                        .filter((text) => text !== write.title)
+                        .map((text, index) => (
+                            <AppText key={index} selectable numberOfLines={write.error ? undefined : 2}>
+                                {text}
+                            </AppText>
+                        ))}
+                    <View style={styles.captionRow}>
+                        <AppText variant="caption" color="textSecondary" style={styles.fill}>
+                            {[describeNewValue(write), formatAge(write.createdAt, now)].filter(Boolean).join(' · ')}
+                        </AppText>
+                        <AppButton
+                            variant="text"
+                            label="Discard"
+                            aria-label={`Discard: ${description}`}
+                            onPress={() => onDiscard(write)}
+                        />
+                    </View>
                 </View>
             </View>
-            {typedText !== '' && (
-                <AppText selectable numberOfLines={write.error ? undefined : 2}>
-                    {typedText}
-                </AppText>
-            )}
-            {write.error && <Notice tone="error" message={`Not saved. ${describeError(write.error)}`} />}
             {failureCode && (
                 <Notice
                     tone="warning"
                     message={`${RETRY_REASONS[failureCode] ?? 'The server has a problem'}. Crewdue keeps trying.`}
                 />
             )}
-            <View style={styles.buttonRow}>
-                <AppButton
-                    variant="text"
-                    label="Discard"
-                    aria-label={`Discard: ${description}`}
-                    onPress={() => onDiscard(write)}
-                />
-                {write.error && (
+            {write.error && (
+                <>
+                    <Notice tone="error" message={`Not saved. ${describeError(write.error)}`} />
                     <AppButton
                         variant="secondary"
                         label="Edit again"
                         aria-label={`Edit again: ${description}`}
                         onPress={() => onEditAgain(write)}
                     />
-                )}
-            </View>
+                </>
+            )}
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
     summary: { flexDirection: 'row', gap: SPACING.md },
-    texts: { flex: 1 },
-    buttonRow: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        justifyContent: 'flex-end',
-        gap: SPACING.sm,
-        marginVertical: -SPACING.xs,
-    },
+    fill: { flex: 1 },
+    captionRow: { flexDirection: 'row', alignItems: 'center', marginVertical: -SPACING.sm, marginRight: -SPACING.sm },
 });

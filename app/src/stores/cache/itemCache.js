@@ -20,6 +20,8 @@ export function buildListKey(targetType, filter, pageSize) {
 
 /** Reads and updates the server's tasks and meetings across all the list and detail queries that hold a copy. */
 export function createItemCache({ queryClient, getMember }) {
+    const writeResults = { task: [], meeting: [] };
+
     function findLoadedQueries(keyPrefix) {
         const queries = queryClient.getQueryCache().findAll({ queryKey: keyPrefix });
         return queries.filter((query) => query.state.data);
@@ -96,12 +98,29 @@ export function createItemCache({ queryClient, getMember }) {
         );
     }
 
+    /** Returns the page that `requestPage` resolves to, corrected by what the cache learned while it was in flight. */
+    async function loadCurrentPage(targetType, filter, requestPage) {
+        const knownResultCount = writeResults[targetType].length;
+        let pagedData = { pages: [await requestPage()] };
+        const isListed = buildFilterPredicate(targetType, filter);
+        for (const { itemId, item } of writeResults[targetType].slice(knownResultCount)) {
+            pagedData = replacePagedItem(pagedData, itemId, isListed(item) ? item : null, ITEM_COMPARATORS[targetType]);
+        }
+        const [page] = pagedData.pages;
+        return { ...page, items: preferNewerCopies(targetType, page.items) };
+    }
+
     /** Stores the `item` and the `event` of a write's response. */
     function storeItem(targetType, itemId, item, event = null) {
         const newestItem = item && preferNewerCopies(targetType, [item])[0];
-        updateLists(findListQueries(targetType), itemId, newestItem);
-
+        const listQueries = findListQueries(targetType);
         const detailKey = buildDetailKey(targetType, itemId);
+        // A refresh that is in flight may predate the write. A list's first load continues, and is patched instead.
+        listQueries.forEach((query) => query.cancel({ revert: true }));
+        queryClient.cancelQueries({ queryKey: detailKey });
+        writeResults[targetType].push({ itemId, item: newestItem });
+        updateLists(listQueries, itemId, newestItem);
+
         const hasNoEarlierEvents = item === null || event?.kind === 'created';
         const events = queryClient.getQueryData(detailKey)?.events ?? (hasNoEarlierEvents ? [] : null);
         if (events) {
@@ -124,6 +143,7 @@ export function createItemCache({ queryClient, getMember }) {
         buildFilterPredicate,
         updateListedCopies,
         preferNewerCopies,
+        loadCurrentPage,
         storeItem,
         storeProject,
     };

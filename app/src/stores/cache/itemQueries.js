@@ -13,16 +13,10 @@ export function normaliseFilter(filter) {
 
 /** `pageSize` is that of the first page. Later pages are as large as possible, since a refresh reloads each of them. */
 export function buildListQuery(itemCache, targetType, filter, { pageSize = DEFAULT_PAGE_SIZE, loadAll = false }) {
-    async function loadPage(apiClient, signal, cursor) {
-        const page = await (loadAll
-            ? listAllItems(apiClient, targetType, filter, signal)
-            : listItemPage(
-                  apiClient,
-                  targetType,
-                  { ...filter, cursor, limit: cursor ? MAX_PAGE_SIZE : pageSize },
-                  signal,
-              ));
-        return { ...page, items: itemCache.preferNewerCopies(targetType, page.items) };
+    function loadPage(apiClient, signal, cursor) {
+        const params = { ...filter, cursor, limit: cursor ? MAX_PAGE_SIZE : pageSize };
+        const listItems = loadAll ? listAllItems : listItemPage;
+        return itemCache.loadCurrentPage(targetType, filter, () => listItems(apiClient, targetType, params, signal));
     }
 
     return {

@@ -1,21 +1,22 @@
 import { describeRejectedWrite } from '../../utils/writeDescriptions.js';
+import { computeStaleTimeMs } from '../cache/queryOptions.js';
+import { MEMBERS_QUERY } from '../cache/referenceQueries.js';
 import { enqueueToast } from '../toastStore.js';
 import { listTypedTexts } from './drafts.js';
 import { acknowledgeWrite, buildRejectedWrite, listDependentWrites, rejectWrite } from './queueTransitions.js';
 import { predictTaskEvent } from './writeEffects.js';
 
-// A longer list already holds the write's result, and reloading it after every tap would exhaust the rate limit.
-const MAX_RELOADED_PAGE_COUNT = 2;
+/** No write changes the members, and a long list that is still fresh already holds the results. */
+function needsReloadAfterWrites(query) {
+    const staleTimeMs = computeStaleTimeMs(query);
+    return query.queryKey[0] !== MEMBERS_QUERY.queryKey[0] && (staleTimeMs === 0 || query.isStaleByTime(staleTimeMs));
+}
 
 /** Returns the replayer's handlers, which move a write's result from the queue into the cache in one step. */
 export function createOutcomeHandlers({ memberId, queryClient, itemCache, writeQueue, flushCache, editAgain }) {
     function settleWrite(applyOutcome) {
         // The cache is persisted first, so that a restart finds the change in the cache or in the queue.
-        return writeQueue.settleWrite((queue) => {
-            // A response that is still in flight may predate the write.
-            queryClient.cancelQueries({ fetchStatus: 'fetching' });
-            return applyOutcome(queue);
-        }, flushCache);
+        return writeQueue.settleWrite(applyOutcome, flushCache);
     }
 
     function handleSuccess(write, result) {
@@ -55,9 +56,9 @@ export function createOutcomeHandlers({ memberId, queryClient, itemCache, writeQ
     }
 
     function handleReplayEnd() {
-        queryClient.invalidateQueries({
-            predicate: (query) => (query.state.data?.pages?.length ?? 0) <= MAX_RELOADED_PAGE_COUNT,
-        });
+        // Invalidation alone would let a first load continue, and its response may predate the writes.
+        queryClient.cancelQueries({ predicate: needsReloadAfterWrites });
+        queryClient.invalidateQueries({ predicate: needsReloadAfterWrites });
     }
 
     return { handleSuccess, handleRejection, handleReplayEnd };
