@@ -15,6 +15,7 @@ function getSortKey(task) {
     return isTaskOpen(task) ? ['open', task.due_at, task.priority, task.id] : ['closed', task.updated_at, task.id];
 }
 
+/** Equals the generated column `priority_rank`. */
 function computePriorityRank(priority) {
     return TASK_PRIORITIES.length - TASK_PRIORITIES.indexOf(priority);
 }
@@ -78,11 +79,13 @@ export async function listTasks(database, actor, { limit, cursor, ...filter }, n
                 SELECT * FROM tasks WHERE ${condition} AND ${section.condition} AND ${keysetCondition}
                 ${optimisationFence}
             ), page AS (
-                SELECT * FROM matches ORDER BY ${section.order} LIMIT ${limit + 1 - tasks.length}
+                SELECT * FROM matches ORDER BY ${section.order} LIMIT ${limit + 1}
             )
             SELECT ${TASK_COLUMNS} FROM page ORDER BY ${section.order}`;
         const { rows } = await database.query(isPrepared ? statement : withCustomPlan(statement));
-        tasks.push(...rows);
+        // A task that is closed between the two statements is in both results.
+        const listedIds = new Set(tasks.map(({ id }) => id));
+        tasks.push(...rows.filter(({ id }) => !listedIds.has(id)));
         if (tasks.length > limit) {
             break;
         }

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { insertProject, insertTasks, requestStateChange } from '../../support/taskFixtures.js';
+import { listTasks } from '@crewdue/server/tasks/list';
+import { insertMember, insertOrganisation } from '../../support/memberFixtures.js';
+import { createTask, insertProject, insertTasks, requestStateChange } from '../../support/taskFixtures.js';
 import { NOW, assertFieldErrors, startTaskTestServer } from './taskTestServer.js';
 
 const { testServer, members } = await startTaskTestServer();
@@ -108,6 +110,20 @@ describe('paging', () => {
         await requestStateChange(testServer, foreignAdmin, firstTask, 'done');
         const { body: secondPage } = await requestList(foreignAdmin, { limit: 2, cursor: firstPage.next_cursor });
         assert.deepEqual([firstPage, secondPage].map(joinLabels), ['12', '34']);
+    });
+
+    it('lists a task once when it is closed while its page is read', async () => {
+        const member = await insertMember(testServer, { org_id: (await insertOrganisation(testServer)).id });
+        const task = await createTask(testServer, member);
+        const closingDatabase = {
+            async query(statement) {
+                const result = await testServer.pool.query(statement);
+                await requestStateChange(testServer, member, task, 'done');
+                return result;
+            },
+        };
+        const { items } = await listTasks(closingDatabase, member, { limit: 10 }, new Date(NOW));
+        assert.deepEqual(items, [task]);
     });
 });
 
