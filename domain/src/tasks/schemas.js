@@ -58,10 +58,8 @@ export const taskPatchSchema = editableFieldsSchema
     .extend({ updated_at: timestampSchema })
     .check(singleProjectRule);
 
-export const commentTextSchema = buildTextSchema(MAX_COMMENT_LENGTH);
-
 export const taskEventCreateSchema = z.discriminatedUnion('kind', [
-    z.strictObject({ kind: z.literal('comment'), text: commentTextSchema }),
+    z.strictObject({ kind: z.literal('comment'), text: buildTextSchema(MAX_COMMENT_LENGTH) }),
     z.strictObject({
         kind: z.literal('state_changed'),
         from_state: stateSchema,
