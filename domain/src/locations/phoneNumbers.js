@@ -2,6 +2,8 @@ import { parseDigits, parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { ROOM_WORDS } from './vocabulary.js';
 
 const MIN_DIGIT_COUNT = 7;
+// Bounds the prefix search in a long digit run.
+const MAX_CANDIDATE_LENGTH = 64;
 
 const DIGIT_RUN = /(?:\(?[+＋] ?)?\(?\p{Nd}(?:(?:[\p{Zs}\p{Pd}.()]{1,3}|\/)?\p{Nd})*/gu;
 // Pauses and tones, as in ",,4321#", or an extension, as in "ext. 12".
@@ -16,8 +18,11 @@ const ADDRESS_DIGIT_PATTERNS = [
     /(?<![\d+)][ .-]?)\b\d{4,5}-\d{3}(?![ .-]?\d)/g, // Brazilian or Portuguese postcode
     /(?<=[a-zß.] )[1-9]\d{1,2} \d{5}(?= [A-ZÄÖÜ])/g, // House number, postcode and town without a comma
     /\brooms? (\d{2})\d{2}[-/]\1\d{2}(?![ .-]?\d)/gi, // Two adjoining rooms
-    /(?<=[a-z] ?)[1-9]\d?(?= (?:[ ().-]*\d){10})/gi, // The end of a name, before a complete phone number
-    new RegExp(String.raw`\b(?:${ROOM_WORDS.join('|')})\.? ?(?:\d{1,2}(?= )|[\d.]{3,5}(?= (?:[ ().-]*\d){10}))`, 'gi'),
+    /(?<=[a-z] ?)[1-9]\d?(?=[ /](?:[ ().-]*\d){10})/gi, // The end of a name, before a complete phone number
+    new RegExp(
+        String.raw`\b(?:${ROOM_WORDS.join('|')})\.? ?(?:\d{1,2}(?= )|[\d.]{3,5}(?=[ /](?:[ ().-]*\d){10}))`,
+        'gi',
+    ),
 ];
 
 function blankAddressDigits(text) {
@@ -71,9 +76,11 @@ export function findLongNumberRanges(text) {
 export function findPhoneRanges(text, phoneRegion) {
     const callRanges = [];
     let offset = 0;
-    for (const range of findLongNumberRanges(text)) {
+    for (const { start, end } of findLongNumberRanges(text)) {
         // A run that starts before `offset` is the dial sequence of the previous number.
-        const callRange = range.start >= offset && findCallRange(text, range, phoneRegion);
+        const callRange =
+            start >= offset &&
+            findCallRange(text, { start, end: Math.min(end, start + MAX_CANDIDATE_LENGTH) }, phoneRegion);
         if (callRange) {
             callRanges.push(callRange);
             offset = callRange.end;

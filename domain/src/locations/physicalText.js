@@ -1,5 +1,5 @@
 import { collapseWhitespace, foldSearchText } from '../text.js';
-import { FILLER_WORDS, REMOTE_WORDS, ROOM_WORDS, UNSPECIFIED_PHRASES } from './vocabulary.js';
+import { FILLER_WORDS, REMOTE_WORDS, ROOM_WORDS, SERVICE_NAMES, UNSPECIFIED_PHRASES } from './vocabulary.js';
 
 const CLAUSE_SEPARATOR = /((?:\s*(?:[,;:/|·•()[\]<>\n、。，；：（）،]|(?<!\S)(?:[+&–—-]|or|and|via)(?!\S)))+\s*)/i;
 const WORD_SEPARATOR = /[\s\p{Cf}\p{P}+|<>=]+/u;
@@ -7,7 +7,9 @@ const WORD_SEPARATOR = /[\s\p{Cf}\p{P}+|<>=]+/u;
 const CODE_LIKE_CLAUSE = /^(?:[a-z]|[!-~]*(?:\d|[a-z][A-Z]))[!-~]*$|\d{4}\S*$/;
 const ROOM_WORD = new RegExp(`(?:${ROOM_WORDS.join('|')})(?: |$)`, 'i');
 const LEADING_SEPARATOR = /^[\s\p{P}>]*(?:[,;./|·•+&–—\n、。，；-]|or |and )/iu;
-const CALL_INSTRUCTION = /\b(?:call|dial|ring|tel)\b[^,;/|(]*$/i;
+// "Call Anna on", but not the streets in "12 Call Lane" and "Ring Road".
+const CALL_INSTRUCTION =
+    /(?:\b(?:call|dial|ring)|(?<=^|[,;/|(-] ?)(?:Call|Dial))\b[^,;/|(]*$|\bTel\W+\d+ $|\b[Bb]ridge: $/;
 
 function splitWords(text) {
     return foldSearchText(text).split(WORD_SEPARATOR).filter(Boolean);
@@ -15,6 +17,14 @@ function splitWords(text) {
 
 function isGenericText(text) {
     return splitWords(text).every((word) => REMOTE_WORDS.has(word) || FILLER_WORDS.has(word));
+}
+
+/** Returns whether `clause` describes a call on a service ("Anna's Zoom") and not a room ("Zoom Room 2"). */
+function isServiceClause(clause) {
+    return (
+        splitWords(clause).some((word) => SERVICE_NAMES.includes(word)) &&
+        !ROOM_WORD.test(clause.replace(/personal.*/i, ''))
+    );
 }
 
 function isUnspecifiedText(text) {
@@ -46,7 +56,7 @@ function joinPhysicalClauses(text, followsAccessDetail) {
         const isLabelled = /[:：]/.test(`${parts[index - 1]}${parts[index + 1]}`);
         const isPossibleCredential =
             followsAccessDetail && !ROOM_WORD.test(clause) && (isLabelled || CODE_LIKE_CLAUSE.test(clause));
-        if (!isGenericText(clause) && !isPossibleCredential && !/^tb[acd]$/i.test(clause)) {
+        if (!isGenericText(clause) && !isServiceClause(clause) && !isPossibleCredential && !/^tb[acd]$/i.test(clause)) {
             physicalText += physicalText === '' ? clause : parts[index - 1] + clause;
         }
     }
@@ -55,7 +65,7 @@ function joinPhysicalClauses(text, followsAccessDetail) {
 
 /** Returns whether `text` belongs to the segment before it, as "US (New York)" does to a dial-in number. */
 function isAnnotation(text, previousSegment) {
-    const isPhraseAfterLink = previousSegment.type === 'link' && text.trim().includes(' ');
+    const isPhraseAfterLink = previousSegment.type === 'link' && /^\s*[^\s(]+ +\S/.test(text);
     return !isPhraseAfterLink && !LEADING_SEPARATOR.test(text) && !ROOM_WORD.test(text);
 }
 

@@ -25,6 +25,7 @@ const ACCESS_PATTERNS = [
     /[\w.+-]+@[\w-]+(?:\.[\w-]+)+/g, // Email or SIP address
     /\b[\w-]+(?:\.[\w-]+)*\.[a-z]{2,}(?::\d+)?[/?#][^\s\ufffc]+(?<![,;])/g, // Link under a private top-level domain
     /\b(?:[a-z\d-]{2,}\.){2,}[a-z]{2,}\b/g, // Host with a subdomain
+    /\b(?:[\w-]+\.){2,}[A-Z]{2,}\/[^\s\ufffc]+(?<![,;])/g, // The same in upper case, with a path
     /\b\d{1,3}(?:\.\d{1,3}){3}[^\s\ufffc]*(?<![,;])/g, // IPv4 address
     createCredentialPattern(createWordPattern(CREDENTIAL_LABELS), 'gi'),
     createCredentialPattern(`(?:${UNSPACED_CREDENTIAL_LABELS.join('|')})`, 'g'),
@@ -34,19 +35,29 @@ const ACCESS_PATTERNS = [
     /(?<=\b(?:zoom|teams|webex|meet)[\s:#(]{1,3})\d{3,}(?:[ -]\d{2,})*/gi, // Meeting ID after the service's name
     /(?<=\b(?:skype|facetime|discord|slack): )[^\s\ufffc]+(?<![,;])/gi, // Account name
 ];
-const KEYPAD_CODE = /\*?\b(?:\d{3} (?=\d{3}\b))*\d+#|\*\d{3,}/g;
+// Matched after phone numbers, of which they can be a part.
+const DIAL_CODE_PATTERNS = [
+    /\*?\b(?:\d{3} (?=\d{3}\b))*\d+#|\*\d{3,}/g, // Keypad code
+    /\b(?:x|[Ee]xt\.? ?|[Ee]xtension )\d{3,}/g,
+    /\b(?:1-)?\d{3}-[A-Z\d-]{7,}/g, // Phone number with letters
+    /(?<= [/|] )\d(?:[ -]?\d){4,}(?=$| [/|])/g, // Unlabelled code as a part of its own
+];
 
-function findPatternRanges(text, pattern) {
-    return Array.from(text.matchAll(pattern), (match) => ({ start: match.index, end: match.index + match[0].length }));
+function createAccessMatcher(pattern) {
+    return {
+        type: 'access',
+        findRanges: (text) =>
+            Array.from(text.matchAll(pattern), (match) => ({ start: match.index, end: match.index + match[0].length })),
+    };
 }
 
 // In order of precedence: digits in a link or after a credential label are not a phone number.
 const MATCHERS = [
     { type: 'link', findRanges: findLinkRanges },
-    ...ACCESS_PATTERNS.map((pattern) => ({ type: 'access', findRanges: (text) => findPatternRanges(text, pattern) })),
+    ...ACCESS_PATTERNS.map(createAccessMatcher),
     { type: 'phone', findRanges: findPhoneRanges },
     { type: 'access', findRanges: findLongNumberRanges },
-    { type: 'access', findRanges: (text) => findPatternRanges(text, KEYPAD_CODE) },
+    ...DIAL_CODE_PATTERNS.map(createAccessMatcher),
 ];
 
 /**

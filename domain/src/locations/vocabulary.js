@@ -20,14 +20,18 @@ export const AMBIGUOUS_CREDENTIAL_LABELS = splitList('id, pin, code, pass, key, 
 /** Words that a room's name or number follows. */
 export const ROOM_WORDS = splitList('room, rm, floor, level, suite, hall, lab, building, raum, salle, sala');
 
-/** Words that name a remote channel. This list and the following ones are in `foldSearchText` form. */
+/** Conferencing services. This list and the following ones are in `foldSearchText` form. */
+export const SERVICE_NAMES = splitList(`
+    zoom, teams, msteams, gmeet, hangouts, webex, skype, slack, jitsi, whereby, gotomeeting, facetime, whatsapp,
+    discord, bluejeans, 腾讯会议`);
+
+/** Words that name a remote channel. */
 export const REMOTE_WORDS = new Set(
     splitList(`
         online, virtual, virtually, remote, remotely, video, videocall, videoconference, teleconference, webinar, web,
-        phone, telephone, tel, mobile, call, dial, dialin, link, url, zoom, teams, msteams, meet, gmeet, hangout,
-        hangouts, webex, skype, slack, jitsi, whereby, gotomeeting, facetime, whatsapp, discord, chime, bluejeans,
-        telefon, telefonisch, telko, einwahl, videokonferenz, visio, visioconference, ligne, linea, telefono,
-        videollamada, remoto, онлаин, тел, телефон, зум, オンライン, 電話, 线上, 線上, 在线, 电话, 腾讯会议`),
+        phone, telephone, tel, mobile, call, dial, dialin, link, url, meet, hangout, chime, telefon, telefonisch, telko,
+        einwahl, videokonferenz, visio, visioconference, ligne, linea, telefono, videollamada, remoto, онлаин, тел,
+        телефон, зум, オンライン, 電話, 线上, 線上, 在线, 电话`).concat(SERVICE_NAMES),
 );
 
 /** Words that accompany REMOTE_WORDS, a link or a number, and name no physical location alone. */
