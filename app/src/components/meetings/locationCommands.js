@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { Linking, Share } from 'react-native';
 import { enqueueToast } from '../../stores/toastStore.js';
 
@@ -14,11 +13,6 @@ export async function openLocationAction(action) {
     } catch {
         enqueueToast({ message: OPEN_FAILURE_MESSAGES[action.type] });
     }
-}
-
-export async function copyLocation(text) {
-    const isCopied = await setStringAsync(text).catch(() => false);
-    enqueueToast({ message: isCopied ? 'Location copied' : 'Couldn’t copy the location' });
 }
 
 export async function shareLocation(text) {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppButton } from '../../components/AppButton.jsx';
 import { AppText } from '../../components/AppText.jsx';
@@ -39,7 +39,7 @@ function groupAttendees(attendees, membersById) {
 export function AttendeeCard({ meeting }) {
     const { membersById } = useMembers();
     const [rowLimit, setRowLimit] = useState(COLLAPSED_ROW_COUNT);
-    const groups = groupAttendees(meeting.attendees, membersById);
+    const groups = useMemo(() => groupAttendees(meeting.attendees, membersById), [meeting.attendees, membersById]);
     const attendees = groups.flatMap(([, group]) => group);
     return (
         <Card title="Attendees">

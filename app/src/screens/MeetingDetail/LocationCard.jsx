@@ -7,12 +7,13 @@ import { AppText } from '../../components/AppText.jsx';
 import { Card } from '../../components/Card.jsx';
 import { DoubleBookingNotice } from '../../components/meetings/DoubleBookingNotice.jsx';
 import { LocationActionButtons } from '../../components/meetings/LocationActionButtons.jsx';
-import { copyLocation, shareLocation } from '../../components/meetings/locationCommands.js';
+import { shareLocation } from '../../components/meetings/locationCommands.js';
 import { MovedNotice } from '../../components/meetings/MovedNotice.jsx';
 import { SPACING } from '../../constants/layout.js';
 import { LOCATION_KIND_ICONS } from '../../constants/meetingLabels.js';
 import { useDoubleBooking } from '../../hooks/useDoubleBooking.js';
 import { useMeetingLocation } from '../../hooks/useLocations.js';
+import { copyText } from '../../utils/clipboard.js';
 
 function DoubleBookingCheck({ meeting, onResolve }) {
     const { doubleBooking } = useDoubleBooking(meeting);
@@ -47,7 +48,7 @@ export function LocationCard({ meeting, isOrganiser, now, onEdit }) {
                     icon="copy"
                     label="Copy"
                     aria-label="Copy location"
-                    onPress={() => copyLocation(fullText)}
+                    onPress={() => copyText(fullText, 'Location')}
                     style={styles.column}
                 />
                 <AppButton

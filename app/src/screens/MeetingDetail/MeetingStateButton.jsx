@@ -1,66 +1,60 @@
 import { useState } from 'react';
 import { AppButton } from '../../components/AppButton.jsx';
-import { ConfirmDialog } from '../../components/ConfirmDialog.jsx';
+import { AppText } from '../../components/AppText.jsx';
 import { Sheet } from '../../components/Sheet.jsx';
 import { SheetOption } from '../../components/SheetOption.jsx';
+import { MEETING_STATE_CHIPS } from '../../constants/meetingLabels.js';
 import { useWriteActions } from '../../hooks/useWriteActions.js';
 import { reportWriteResult } from '../../utils/reportWriteResult.js';
 
-const CONFIRMATIONS = {
-    held: { title: 'Mark as held?', confirmLabel: 'Mark as held', cancelLabel: 'Not yet' },
-    cancelled: {
-        title: 'Cancel this meeting?',
-        confirmLabel: 'Cancel meeting',
-        cancelLabel: 'Keep it',
-        isDestructive: true,
-    },
+const STATE_OPTIONS = {
+    held: { label: 'Mark as held', description: 'It took place', icon: 'check' },
+    postponed: { label: 'Postpone', description: 'Choose new times', icon: 'clock' },
+    cancelled: { label: 'Cancel meeting', description: 'It won’t take place', icon: 'slash' },
 };
 
 function MeetingStateSheet({ meeting, onPostpone, onClose }) {
     const { enqueueMeetingEdit } = useWriteActions();
     const [finalState, setFinalState] = useState(null);
 
+    function selectState(state) {
+        if (state === 'postponed') {
+            onClose();
+            onPostpone();
+        } else {
+            setFinalState(state);
+        }
+    }
+
     function confirmFinalState() {
         reportWriteResult(enqueueMeetingEdit(meeting, { state: finalState }));
         onClose();
     }
 
-    function startPostponement() {
-        onClose();
-        onPostpone();
+    if (finalState) {
+        const { label } = STATE_OPTIONS[finalState];
+        return (
+            <Sheet title={`${label}?`} subtitle={meeting.title} onClose={onClose}>
+                <AppText>{`${meeting.attendees.length > 0 ? 'Attendees will be told. ' : ''}This can’t be undone.`}</AppText>
+                <AppButton
+                    variant={finalState === 'cancelled' ? 'danger' : 'primary'}
+                    label={label}
+                    onPress={confirmFinalState}
+                />
+                <AppButton variant="secondary" label="Keep it scheduled" onPress={onClose} />
+            </Sheet>
+        );
     }
-
     return (
         <Sheet title="Change state" subtitle={meeting.title} onClose={onClose}>
-            <SheetOption
-                label="Mark as held"
-                description="It took place"
-                icon="check"
-                tone="success"
-                onPress={() => setFinalState('held')}
-            />
-            <SheetOption
-                label="Postpone"
-                description="Choose new times"
-                icon="clock"
-                tone="warning"
-                onPress={startPostponement}
-            />
-            <SheetOption
-                label="Cancel meeting"
-                description="It won’t take place"
-                icon="slash"
-                tone="muted"
-                onPress={() => setFinalState('cancelled')}
-            />
-            {finalState && (
-                <ConfirmDialog
-                    {...CONFIRMATIONS[finalState]}
-                    message={`${meeting.attendees.length > 0 ? 'Attendees will be told. ' : ''}This can’t be undone.`}
-                    onConfirm={confirmFinalState}
-                    onCancel={() => setFinalState(null)}
+            {Object.entries(STATE_OPTIONS).map(([state, option]) => (
+                <SheetOption
+                    key={state}
+                    {...option}
+                    tone={MEETING_STATE_CHIPS[state].tone}
+                    onPress={() => selectState(state)}
                 />
-            )}
+            ))}
         </Sheet>
     );
 }
