@@ -8,6 +8,7 @@ import { useMeetingList } from '../../hooks/useMeetings.js';
 import { useMonthGrid } from '../../hooks/useMonthGrid.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useSession } from '../../hooks/useSession.js';
+import { useTaskListPrefetch } from '../../hooks/useTaskListPrefetch.js';
 import { formatClockTime } from '../../utils/dateFormats.js';
 import { AppText } from '../AppText.jsx';
 import { Card } from '../Card.jsx';
@@ -61,8 +62,10 @@ function NextMeetingContent({ meeting, now }) {
 export function NextMeetingCard() {
     const { member } = useSession();
     const now = useNow();
+    const { meetingFilter, taskFilter } = useMonthGrid(now);
     // Reading the calendar's month and the location list from Home caches both for a first offline use.
-    const { items } = useMeetingList(useMonthGrid(now).meetingFilter);
+    const { items } = useMeetingList(meetingFilter);
+    useTaskListPrefetch(taskFilter);
     useLocationList();
     const meeting = findNextMeeting(items, member, now);
     return meeting && <NextMeetingContent meeting={meeting} now={now} />;
