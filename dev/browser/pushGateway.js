@@ -14,7 +14,11 @@ function getPushToken() {
 }
 
 async function registerDevice() {
-    return localStorage.getItem(PERMISSION_STORAGE_KEY) === PERMISSION_DENIED ? PERMISSION_DENIED : getPushToken();
+    const permission = localStorage.getItem(PERMISSION_STORAGE_KEY);
+    if (permission === 'unavailable') {
+        throw new Error('This build cannot obtain a push token');
+    }
+    return permission === PERMISSION_DENIED ? PERMISSION_DENIED : getPushToken();
 }
 
 async function send(token, title, body, target) {
@@ -32,6 +36,7 @@ async function openSystemSettings() {
 /**
  * The browser's PushGateway. It polls the development API for the fake PushSender's messages to this tab. To simulate:
  * - denied permission, set `localStorage.crewduePushPermission` to "denied";
+ * - a build without push credentials, set it to "unavailable";
  * - a push or a tap, dispatch a "crewdue:push" event on window with `detail: { title, body, target, wasTapped }`;
  * - the tap that started the app, set `window.crewdueLaunchPush` to such a detail before the app loads.
  */

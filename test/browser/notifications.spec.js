@@ -15,6 +15,14 @@ function getSwitch(page, name) {
     return page.getByRole('switch', { name });
 }
 
+function setPushPermission(page, permission) {
+    // An init script also runs on about:blank, which has no storage.
+    return page.addInitScript(
+        (value) => location.host && localStorage.setItem('crewduePushPermission', value),
+        permission,
+    );
+}
+
 function expectDeviceCount({ pool }, member, expectedCount) {
     return expect
         .poll(async () => (await pool.query('SELECT FROM devices WHERE member_id = $1', [member.id])).rowCount)
@@ -73,6 +81,8 @@ test('acceptance check 7: a task due in 20 minutes sends one email, and the next
 
         testServer.clock.set('2030-01-08T12:00:00Z');
         await createTask(testServer, member, { title: 'Service the pump', due_at: '2030-01-08T12:20:00Z' });
+        // The toast of the reminder's push disappears by itself, so the click must not wait for both scans.
+        const toastClick = getButton(page.getByRole('status'), 'Open').click();
         for (const scanTime of ['2030-01-08T12:05:00Z', '2030-01-08T12:10:00Z']) {
             testServer.clock.set(scanTime);
             await enqueueDueReminders(testServer.server);
@@ -84,7 +94,7 @@ test('acceptance check 7: a task due in 20 minutes sends one email, and the next
             expect(rows).toEqual([{ status: 'sent' }]);
         }
 
-        await getButton(page.getByRole('status'), 'Open').click();
+        await toastClick;
         await expect(page.getByRole('heading', { name: 'Service the pump' })).toBeVisible();
     } finally {
         await smtp.close();
@@ -99,10 +109,7 @@ test('acceptance check 12: with permission denied the app works, and Settings sh
     for (const title of ['Order tiles', 'Service the pump']) {
         await createTask(testServer, creator, { title, assignee_ids: [member.id] });
     }
-    const page = await openApp(member, {
-        beforeLoad: (newPage) =>
-            newPage.addInitScript(() => location.host && localStorage.setItem('crewduePushPermission', 'denied')),
-    });
+    const page = await openApp(member, { beforeLoad: (newPage) => setPushPermission(newPage, 'denied') });
     await getButton(page, 'Notifications, 2 unread').click();
     await expect(getButton(page, /^Unread: /)).toContainText(['Service the pump', 'Order tiles']);
     await getButton(page, 'Mark all read').click();
@@ -145,6 +152,31 @@ test('a tapped push opens its item, also from a cold start, or says that it was 
     const tappedPush = { target: { target_type: 'task', target_id: task.id }, wasTapped: true };
     await page.evaluate((detail) => window.dispatchEvent(new CustomEvent('crewdue:push', { detail })), tappedPush);
     await expect(page.getByText('This item was removed')).toBeVisible();
+});
+
+test('a push token and a timezone that change while offline are reported after reconnecting', async ({
+    testServer,
+    openApp,
+}) => {
+    const member = await insertMember(testServer);
+    const page = await openApp(member, { beforeLoad: (newPage) => setPushPermission(newPage, 'unavailable') });
+    await getButton(page, 'Settings').click();
+    await expect(page.getByText('Push is not set up on this phone')).toBeVisible();
+    await expect(getButton(page, 'Open system settings')).toBeHidden();
+    await expectPreferences(testServer, member, { timezone: 'UTC' });
+
+    for (const timezone of ['Asia/Tokyo', 'UTC']) {
+        await setAirplaneMode(page, true);
+        await page.evaluate((timeZone) => {
+            localStorage.removeItem('crewduePushPermission');
+            Intl.DateTimeFormat.prototype.resolvedOptions = () => ({ timeZone });
+            document.dispatchEvent(new Event('visibilitychange'));
+        }, timezone);
+        await expect(page.getByText('Push is not set up on this phone')).toBeHidden();
+        await setAirplaneMode(page, false);
+        await expectPreferences(testServer, member, { timezone });
+    }
+    await expectDeviceCount(testServer, member, 1);
 });
 
 test.describe('without an SMS gateway', () => {

@@ -25,13 +25,14 @@ export function buildReminderNotification(reminder) {
 }
 
 export function buildReminderEmail(reminder) {
+    const timeText = describeTime(reminder);
     return {
         to: { name: reminder.display_name, address: reminder.email },
         subject: `${WORDING_BY_KIND[reminder.kind].subjectPrefix}: ${reminder.title}`,
         text: [
             reminder.title,
             '',
-            `${describeTime(reminder)} (${reminder.timezone})`,
+            timeText.endsWith(reminder.timezone) ? timeText : `${timeText} (${reminder.timezone})`,
             ...listLocationLines(reminder),
             '',
             'You can change your reminders in the Crewdue app, under Settings.',

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { after, test } from 'node:test';
+import { UnregisteredDeviceError } from '@crewdue/server/integrations/gorushSender';
 import { enqueueDueReminders } from '@crewdue/server/reminders/scan';
 import { advanceTime, drainDeliveryQueues } from '../../support/deliveryJobs.js';
 import { sendMeetingPatch } from '../../support/meetingFixtures.js';
@@ -164,6 +165,17 @@ test('a channel without a sender is never logged as sent', async (context) => {
 
     assert.equal((await getEmailLog(enqueuedMember)).status, 'skipped');
     assert.deepEqual(await listReminderLogs(testServer, member), ['before_due in_app sent 1']);
+});
+
+test('a push to an uninstalled app is not logged as sent', async (context) => {
+    context.mock.method(testServer.pushSender, 'send', () => Promise.reject(new UnregisteredDeviceError()));
+    const { member } = await insertDueTask({ email: null });
+    await registerDevice(testServer, member);
+    await runReminderCycle(testServer);
+    assert.deepEqual(await listReminderLogs(testServer, member), [
+        'before_due in_app sent 1',
+        'before_due push skipped 0',
+    ]);
 });
 
 test('a refused address and a blocked send delay no other recipient or channel', async (context) => {
