@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -21,13 +22,12 @@ export function buildProductionEnv(databaseUrl, crm) {
     return { ...TEST_ENV, DATABASE_URL: databaseUrl, CRM_URL: crm.url, CRM_API_KEY: crm.apiKey, LOG_LEVEL: 'info' };
 }
 
-/** Runs a Node script with only `env` and pg's own variables. `output` grows; `exitCode` is a promise. */
-export function spawnScript(scriptPath, env, directory = REPOSITORY_DIRECTORY) {
-    const inheritedEnv = Object.fromEntries(Object.entries(process.env).filter(([name]) => /^(PG|HOME$)/.test(name)));
-    // The working directory has no .env file, unlike a developer's repository root.
-    const child = spawn(process.execPath, [join(directory, scriptPath)], {
-        cwd: import.meta.dirname,
-        env: { ...inheritedEnv, ...env },
+/** Runs a command with only `env` and the variables that npm and pg need. `output` grows; `exitCode` is a promise. */
+function spawnCommand([command, ...commandArguments], env, directory) {
+    const inheritedEnv = Object.entries(process.env).filter(([name]) => /^(PG|HOME$|PATH$)/.test(name));
+    const child = spawn(command, commandArguments, {
+        cwd: directory,
+        env: { ...Object.fromEntries(inheritedEnv), ...env },
     });
     const script = { child, output: '', exitCode: once(child, 'close').then(([code]) => code) };
     for (const stream of [child.stdout, child.stderr]) {
@@ -38,17 +38,42 @@ export function spawnScript(scriptPath, env, directory = REPOSITORY_DIRECTORY) {
     return script;
 }
 
+/** Starts the Node script at `scriptPath`, relative to the repository. */
+export function spawnScript(scriptPath, env, nodeOptions = []) {
+    // This working directory has no .env file, unlike a developer's repository root.
+    return spawnCommand(
+        [process.execPath, ...nodeOptions, join(REPOSITORY_DIRECTORY, scriptPath)],
+        env,
+        import.meta.dirname,
+    );
+}
+
 /** Runs a Node script to its end, and returns `{ exitCode, output }`. */
 export async function runScript(scriptPath, env) {
     const script = spawnScript(scriptPath, env);
     return { exitCode: await script.exitCode, output: script.output };
 }
 
-/** Starts the production entry point on a free port. `stop()` sends SIGTERM and resolves to the exit code. */
-export async function startServerProcess(env, directory) {
+/** Returns the options that `npm start` passes to Node. */
+function readStartOptions() {
+    const { scripts } = JSON.parse(readFileSync(join(REPOSITORY_DIRECTORY, 'package.json'), 'utf8'));
+    return scripts.start
+        .split(' ')
+        .filter((argument) => argument.startsWith('--'))
+        .join(' ');
+}
+
+/**
+ * Starts the production server on a free port: directly, or with `npm start` if `installDirectory` is given. `stop()`
+ * sends SIGTERM and resolves to the exit code.
+ */
+export async function startServerProcess(env, installDirectory) {
     const port = await findFreePort();
     const url = `http://127.0.0.1:${port}`;
-    const script = spawnScript('server/src/main.js', { ...env, PORT: String(port) }, directory);
+    const serverEnv = { ...env, PORT: String(port) };
+    const script = installDirectory
+        ? spawnCommand(['npm', 'start', '--no-update-notifier'], serverEnv, installDirectory)
+        : spawnScript('server/src/main.js', serverEnv, readStartOptions());
 
     function stop() {
         script.child.kill('SIGTERM');
