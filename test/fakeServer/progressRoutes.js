@@ -8,7 +8,7 @@ import {
 import { listOverdueAgeRanges } from '@crewdue/domain/progress/overdueAges';
 import { progressQuerySchema } from '@crewdue/domain/progress/schemas';
 import { listWeekRanges } from '@crewdue/domain/progress/weeks';
-import { TASK_STATES, isTaskCompletedOnTime, isTaskOverdue } from '@crewdue/domain/tasks/rules';
+import { TASK_STATES, isTaskCompletedOnTime, isPastDue } from '@crewdue/domain/tasks/rules';
 import { listItems } from './itemRules.js';
 import { selectTasks } from './taskRoutes.js';
 
@@ -18,7 +18,7 @@ function countTasks(tasks, now) {
         ...Object.fromEntries(
             TASK_STATES.map((state) => [`${state}_count`, countMatches((task) => task.state === state)]),
         ),
-        overdue_count: countMatches((task) => isTaskOverdue(task, now)),
+        overdue_count: countMatches((task) => isPastDue(task, now)),
         on_time_count: countMatches(isTaskCompletedOnTime),
     };
     return { ...counts, percent_done: computePercentDone(counts) };

@@ -1,4 +1,4 @@
-import { isTaskOverdue } from '@crewdue/domain/tasks/rules';
+import { isPastDue } from '@crewdue/domain/tasks/rules';
 import { formatDayAndTime } from './dateFormats.js';
 
 /** A pending task has `project_name` until the server has created its project. Returns null without a project. */
@@ -9,5 +9,5 @@ export function getTaskProjectName(task, projectsById) {
 /** "Tomorrow 17:00" or "Overdue · Yesterday 17:00". */
 export function formatTaskDueTime(task, now) {
     const dueTime = formatDayAndTime(task.due_at, now);
-    return isTaskOverdue(task, now) ? `Overdue · ${dueTime}` : dueTime;
+    return isPastDue(task, now) ? `Overdue · ${dueTime}` : dueTime;
 }

@@ -1,4 +1,4 @@
-import { isTaskOpen, isTaskOverdue } from '@crewdue/domain/tasks/rules';
+import { isTaskOpen, isPastDue } from '@crewdue/domain/tasks/rules';
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 
@@ -14,7 +14,7 @@ export function insertSectionTitles(tasks, now) {
         if (task.due_at >= todayEnd) {
             return task.due_at < tomorrowEnd ? 'Tomorrow' : 'Later';
         }
-        return isTaskOverdue(task, now) ? 'Overdue' : 'Today';
+        return isPastDue(task, now) ? 'Overdue' : 'Today';
     }
 
     const rows = [];

@@ -1,6 +1,6 @@
 import { matchesSearchText } from '../text.js';
 import { canOpenTask } from './permissions.js';
-import { TASK_PRIORITIES, isTaskCompletedOnTime, isTaskOpen, isTaskOverdue } from './rules.js';
+import { TASK_PRIORITIES, isTaskCompletedOnTime, isTaskOpen, isPastDue } from './rules.js';
 
 export const TASK_SCOPES = ['assigned', 'created', 'own', 'all'];
 
@@ -25,7 +25,7 @@ const PARAMETER_PREDICATES = Object.entries({
     project_id: (task, projectId) => (task.project_id ?? NO_PROJECT) === projectId,
     assignee_id: (task, assigneeId) => task.assignee_ids.includes(assigneeId),
     creator_id: (task, creatorId) => task.creator_id === creatorId,
-    overdue: (task, _isEnabled, { now }) => isTaskOverdue(task, now),
+    overdue: (task, _isEnabled, { now }) => isPastDue(task, now),
     completed_on_time: isTaskCompletedOnTime,
     needs_reassignment: (task, _isEnabled, { membersById }) => needsReassignment(task, membersById),
     due_from: (task, dueFrom) => task.due_at >= dueFrom,

@@ -29,7 +29,7 @@ export function isTaskOpen(task) {
     return OPEN_TASK_STATES.includes(task.state);
 }
 
-export function isTaskOverdue(task, now) {
+export function isPastDue(task, now) {
     return isTaskOpen(task) && Date.parse(task.due_at) < now.getTime();
 }
 

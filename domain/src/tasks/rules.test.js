@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { TASK_STATES, clampOccurredAt, isTaskCompletedOnTime, isTaskOverdue, listNextTaskStates } from './rules.js';
+import { TASK_STATES, clampOccurredAt, isTaskCompletedOnTime, isPastDue, listNextTaskStates } from './rules.js';
 
 const DUE_AT = '2030-06-12T12:00:00.000Z';
 const AFTER_DUE = '2030-06-12T12:00:00.001Z';
@@ -10,9 +10,9 @@ it('listNextTaskStates offers only reopening for a closed task', () => {
     assert.deepEqual(listNextTaskStates('cancelled'), ['todo']);
 });
 
-it('isTaskOverdue holds for open tasks from 1 ms after the due time', () => {
+it('isPastDue holds for open tasks from 1 ms after the due time', () => {
     const listOverdueStates = (now) =>
-        TASK_STATES.filter((state) => isTaskOverdue({ state, due_at: DUE_AT }, new Date(now)));
+        TASK_STATES.filter((state) => isPastDue({ state, due_at: DUE_AT }, new Date(now)));
     assert.deepEqual(listOverdueStates(DUE_AT), []);
     assert.deepEqual(listOverdueStates(AFTER_DUE), ['todo', 'in_progress']);
 });

@@ -1,4 +1,4 @@
-import { isTaskOpen, isTaskOverdue } from '@crewdue/domain/tasks/rules';
+import { isTaskOpen, isPastDue } from '@crewdue/domain/tasks/rules';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -28,7 +28,7 @@ function TaskAttribute({ icon, text, color = 'textSecondary' }) {
 /** A task's card in a list. It opens the task, and its state chip opens the state picker. */
 export const TaskListItem = memo(function TaskListItem({ task, now, membersById, projectsById }) {
     const navigation = useNavigation();
-    const isOverdue = isTaskOverdue(task, now);
+    const isOverdue = isPastDue(task, now);
     const projectName = getTaskProjectName(task, projectsById);
 
     function openTask() {

@@ -1,4 +1,4 @@
-import { isTaskCompletedOnTime, isTaskOverdue } from '@crewdue/domain/tasks/rules';
+import { isTaskCompletedOnTime, isPastDue } from '@crewdue/domain/tasks/rules';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.jsx';
 import { Card } from '../../components/Card.jsx';
@@ -19,7 +19,7 @@ export function TaskFieldsCard({ task, membersById, projectsById, now }) {
                 icon="clock"
                 label="Due"
                 value={formatDayAndTime(task.due_at, now)}
-                valueColor={isTaskOverdue(task, now) ? 'danger' : 'text'}
+                valueColor={isPastDue(task, now) ? 'danger' : 'text'}
             />
             {task.completed_at && (
                 <DetailRow

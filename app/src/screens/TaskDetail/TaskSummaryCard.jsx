@@ -1,4 +1,4 @@
-import { isTaskOpen, isTaskOverdue } from '@crewdue/domain/tasks/rules';
+import { isTaskOpen, isPastDue } from '@crewdue/domain/tasks/rules';
 import { View } from 'react-native';
 import { AppButton } from '../../components/AppButton.jsx';
 import { AppText } from '../../components/AppText.jsx';
@@ -27,7 +27,7 @@ export function TaskSummaryCard({ task, now }) {
                 </ChipRow>
                 {Boolean(task.description) && <AppText selectable>{task.description}</AppText>}
             </View>
-            {isTaskOverdue(task, now) && (
+            {isPastDue(task, now) && (
                 <Notice
                     tone="error"
                     message={`Overdue by ${formatElapsedTime(task.due_at, now) ?? 'less than a minute'}`}
