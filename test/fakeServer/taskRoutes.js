@@ -64,7 +64,7 @@ function listTasks(database, request) {
     return [200, slicePage(selectTasks(database, request, request.query).sort(compareTasks), request.query)];
 }
 
-function getTask({ tasks, taskEvents }, request) {
+function getTaskDetail({ tasks, taskEvents }, request) {
     const task = getItem(tasks, request, canOpenTask);
     return [200, { ...task, events: taskEvents.filter((event) => event.task_id === task.id) }];
 }
@@ -92,7 +92,7 @@ function editTask(database, request) {
     return [200, task];
 }
 
-function deleteTask({ tasks }, request) {
+function softDeleteTask({ tasks }, request) {
     tasks.set(getItem(tasks, request, canOpenTask, canEditTask).id, null);
     return [204];
 }
@@ -119,9 +119,9 @@ function addTaskEvent(database, request) {
 export const TASK_ROUTES = {
     'GET /tasks': { querySchema: taskListQuerySchema, handle: listTasks },
     'POST /tasks': { bodySchema: taskCreateSchema, handle: createTask },
-    'GET /tasks/:id': { handle: getTask },
+    'GET /tasks/:id': { handle: getTaskDetail },
     'PATCH /tasks/:id': { bodySchema: taskPatchSchema, handle: editTask },
-    'DELETE /tasks/:id': { handle: deleteTask },
+    'DELETE /tasks/:id': { handle: softDeleteTask },
     'POST /tasks/:id/events': { bodySchema: taskEventCreateSchema, handle: addTaskEvent },
     'GET /projects': { handle: ({ projects }) => [200, { items: listItems(projects) }] },
 };

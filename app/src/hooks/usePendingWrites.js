@@ -1,8 +1,9 @@
 import { useStore } from 'zustand';
 import { useMemberScope } from './useDataLayer.js';
 
+/** Counts the changes that exist only on this phone: waiting writes, and rejected ones that hold typed text. */
 export function usePendingWriteCount() {
-    return useStore(useMemberScope().queueStore, (queue) => queue.writes.length);
+    return useStore(useMemberScope().queueStore, (queue) => queue.writes.length + queue.rejectedWrites.length);
 }
 
 /** Returns the waiting `writes` in order, and the `rejectedWrites` whose typed text can still be recovered. */

@@ -56,17 +56,17 @@ export function createConnection({ networkMonitor, probeServer, onReconnect }) {
         }
     }
 
-    function start() {
+    function startMonitoring() {
         isStopped = false;
         unsubscribe = networkMonitor.subscribe(handleNetworkChange);
     }
 
-    function stop() {
+    function stopMonitoring() {
         isStopped = true;
         clearTimeout(probeTimer);
         probeTimer = null;
         unsubscribe();
     }
 
-    return { store, reportReachability, start, stop };
+    return { store, reportReachability, startMonitoring, stopMonitoring };
 }

@@ -62,9 +62,9 @@ export function createDataLayer({ httpConfig, tokenStorage, networkMonitor, stor
         }
     }
 
-    async function start(callbacks) {
+    async function startDataLayer(callbacks) {
         onEditAgain = callbacks.onEditAgain;
-        connection.start();
+        connection.startMonitoring();
         await restoreCredentials().catch(ignoreError);
         const { session } = getCredentials();
         await (session ? openSession(session) : sessionStore.setState(SIGNED_OUT_STATE));
@@ -128,9 +128,9 @@ export function createDataLayer({ httpConfig, tokenStorage, networkMonitor, stor
         await Promise.all([refreshSession(), memberScope?.queryClient.invalidateQueries()]);
     }
 
-    async function stop() {
+    async function stopDataLayer() {
         const { memberScope } = sessionStore.getState();
-        connection.stop();
+        connection.stopMonitoring();
         sessionStore.setState(sessionStore.getInitialState());
         await memberScope?.close();
     }
@@ -140,8 +140,8 @@ export function createDataLayer({ httpConfig, tokenStorage, networkMonitor, stor
         connectionStore: connection.store,
         signIn: (signInFields) => runSerially(() => signIn(signInFields)),
         signOut: () => runSerially(signOut),
-        start: (callbacks) => runSerially(() => start(callbacks)),
-        stop: () => runSerially(stop),
+        start: (callbacks) => runSerially(() => startDataLayer(callbacks)),
+        stop: () => runSerially(stopDataLayer),
         refreshSession,
         synchronise,
     };
