@@ -57,10 +57,7 @@ export async function runScript(scriptPath, env) {
 /** Returns the options that `npm start` passes to Node. */
 function readStartOptions() {
     const { scripts } = JSON.parse(readFileSync(join(REPOSITORY_DIRECTORY, 'package.json'), 'utf8'));
-    return scripts.start
-        .split(' ')
-        .filter((argument) => argument.startsWith('--'))
-        .join(' ');
+    return scripts.start.split(' ').filter((argument) => argument.startsWith('--'));
 }
 
 /**
