@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { requestEspoCrm } from './espoCrmRequest.js';
 
-const PAGE_SIZE = 200;
+const USER_PAGE_SIZE = 200;
 const LISTING_REQUEST_TIMEOUT_MS = 8_000;
 
 // EspoCRM answers a longer username with status 500.
@@ -82,11 +82,11 @@ async function listAccounts(siteUrl, apiKey) {
                 select: 'userName,name,type,isActive,emailAddress,phoneNumber',
                 orderBy: 'id',
                 order: 'asc',
-                maxSize: PAGE_SIZE,
-                offset: pages.length * PAGE_SIZE,
+                maxSize: USER_PAGE_SIZE,
+                offset: pages.length * USER_PAGE_SIZE,
             }),
         );
-    } while (pages.length * PAGE_SIZE < pages[0].total && pages.at(-1).list.length > 0);
+    } while (pages.length * USER_PAGE_SIZE < pages[0].total && pages.at(-1).list.length > 0);
 
     const users = pages.flatMap((page) => page.list);
     const distinctCount = new Set(users.map((user) => user.id)).size;

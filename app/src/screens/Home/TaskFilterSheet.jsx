@@ -9,7 +9,6 @@ import { ProjectPicker } from '../../components/forms/ProjectPicker.jsx';
 import { SelectButton } from '../../components/forms/SelectButton.jsx';
 import { IconButton } from '../../components/IconButton.jsx';
 import { Sheet } from '../../components/Sheet.jsx';
-import { SPACING } from '../../constants/layout.js';
 import { TASK_PRIORITY_OPTIONS, TASK_STATE_OPTIONS } from '../../constants/taskLabels.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { useProjects } from '../../hooks/useProjects.js';
