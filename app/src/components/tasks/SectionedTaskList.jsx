@@ -25,7 +25,7 @@ function getRowKey(row) {
  * The result of useTaskList under section titles, loading pages as it scrolls. `header` and `children` are
  * ScreenList's, and `emptyMessage` is the element for a list without tasks.
  */
-export function SectionedTaskList({ taskList, header, emptyMessage, children }) {
+export function SectionedTaskList({ taskList, isFiltered = true, header, emptyMessage, children }) {
     const { items, status, hasMore, loadMore, isFromCache, refresh } = taskList;
     const { membersById } = useMembers();
     const { projectsById } = useProjects();
@@ -71,7 +71,7 @@ export function SectionedTaskList({ taskList, header, emptyMessage, children }) 
             ListFooterComponentStyle={styles.footer}
         >
             {children}
-            {isFromCache && status === 'ready' && (
+            {isFromCache && status === 'ready' && (isFiltered || hasMore) && (
                 <Notice icon="smartphone" message="Showing only tasks saved on this phone." />
             )}
         </ScreenList>

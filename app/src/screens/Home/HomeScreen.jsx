@@ -24,7 +24,8 @@ export function HomeScreen({ navigation }) {
         setResetCount(resetCount + 1);
     }
 
-    const emptyMessage = Object.values(filter).some(isFilterValueSet) ? (
+    const isFiltered = Object.values(filter).some(isFilterValueSet);
+    const emptyMessage = isFiltered ? (
         <EmptyListMessage icon="search" title="No tasks match" actionLabel="Clear filters" onAction={clearFilter} />
     ) : (
         <EmptyListMessage icon="check-square" title="No tasks yet — tap + to create one" />
@@ -32,7 +33,12 @@ export function HomeScreen({ navigation }) {
 
     return (
         <Screen title="Tasks">
-            <SectionedTaskList taskList={taskList} header={<HomeShortcuts />} emptyMessage={emptyMessage}>
+            <SectionedTaskList
+                taskList={taskList}
+                isFiltered={isFiltered}
+                header={<HomeShortcuts />}
+                emptyMessage={emptyMessage}
+            >
                 <TaskCounters scope={scope} />
                 <NextMeetingCard />
                 <SegmentedControl label="Whose tasks" options={scopeOptions} value={scope} onChange={setScope} />
