@@ -1,8 +1,13 @@
-/** The routine tasks of each project, as `[title, assignee usernames, description]` in order of due date. */
+/**
+ * The routine tasks of each project, as `[title, assignee usernames, description]` in order of due date. The first
+ * `pastTaskShare` of them were due in the last `pastDayCount` days.
+ */
 export const DEMO_PROJECTS = [
     {
         name: 'Riverside office fit-out',
         creator: 'daniel',
+        pastDayCount: 68,
+        pastTaskShare: 0.88,
         tasks: [
             ['Survey both floors at Riverside House', 'daniel oliver'],
             ['Agree the floor plan with the client', 'priya'],
@@ -46,6 +51,8 @@ export const DEMO_PROJECTS = [
     {
         name: 'Planned maintenance',
         creator: 'maya',
+        pastDayCount: 68,
+        pastTaskShare: 0.75,
         tasks: [
             ['Service the boilers at Elm Court', 'grace'],
             ['Test emergency lighting at Harbour Dental', 'oliver'],
@@ -87,6 +94,8 @@ export const DEMO_PROJECTS = [
     {
         name: 'Contract renewals',
         creator: 'priya',
+        pastDayCount: 56,
+        pastTaskShare: 0.62,
         tasks: [
             ['List the contracts that expire this year', 'priya'],
             ['Work out the margin on each contract', 'hannah'],
@@ -119,6 +128,8 @@ export const DEMO_PROJECTS = [
     {
         name: 'Warehouse move',
         creator: 'leo',
+        pastDayCount: 16,
+        pastTaskShare: 0.24,
         tasks: [
             ['View the units at Mill Lane', 'maya leo'],
             ['Compare the lease costs', 'hannah'],
@@ -126,7 +137,7 @@ export const DEMO_PROJECTS = [
             ['Give notice on the old warehouse', 'hannah'],
             ['Draw the racking layout', 'leo'],
             ['Get three removal quotes', 'leo'],
-            ['Order broadband for unit 4', 'oliver'],
+            ['Order broadband for unit 4', 'hannah'],
             ['Count the stock', 'leo hannah', 'Include the parts that are kept on the vans.'],
             ['Approve the racking order', 'maya'],
             ['Return surplus cable to the supplier', 'leo'],
@@ -150,6 +161,8 @@ export const DEMO_PROJECTS = [
     {
         name: null,
         creator: 'hannah',
+        pastDayCount: 68,
+        pastTaskShare: 0.74,
         tasks: [
             ['Renew the parking permits', 'leo'],
             ['File the VAT return', 'hannah'],

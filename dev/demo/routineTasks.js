@@ -4,9 +4,7 @@ import { addDays, isWeekend } from 'date-fns';
 
 import { DEMO_PROJECTS } from './projects.js';
 
-const PAST_DAY_COUNT = 68;
 const FUTURE_DAY_COUNT = 20;
-const PAST_TASK_SHARE = 0.74;
 const PRIORITIES = ['low', 'normal', 'normal', 'normal', 'normal', 'high', 'high'];
 const DUE_HOURS = [10, 12, 15, 17, 17];
 
@@ -16,11 +14,11 @@ function hashToInteger(key, limit) {
 }
 
 /** Maps `position`, from 0 to 1, to days from today. Tasks are densest around today, so the weekly pace rises. */
-function computeDueDay(position) {
+function computeDueDay({ pastDayCount, pastTaskShare }, position) {
     return Math.round(
-        position <= PAST_TASK_SHARE
-            ? -1 - PAST_DAY_COUNT * (1 - (position / PAST_TASK_SHARE) ** 0.62)
-            : 1 + FUTURE_DAY_COUNT * ((position - PAST_TASK_SHARE) / (1 - PAST_TASK_SHARE)) ** 1.5,
+        position <= pastTaskShare
+            ? -1 - pastDayCount * (1 - (position / pastTaskShare) ** 0.62)
+            : 1 + FUTURE_DAY_COUNT * ((position - pastTaskShare) / (1 - pastTaskShare)) ** 1.2,
     );
 }
 
@@ -35,7 +33,7 @@ function buildRoutineTask(project, [title, assignees, description], position, no
         findWeekday(now, Math.min(day, -1), -1),
         firstHour + pickInteger(firstHour, 90) / 60,
     ];
-    const unadjustedDueDay = computeDueDay(position);
+    const unadjustedDueDay = computeDueDay(project, position);
     const dueDay = findWeekday(now, unadjustedDueDay, Math.sign(unadjustedDueDay));
     const [assignee] = assignees.split(' ');
 
