@@ -9,12 +9,11 @@ export const PHONE_PROJECT_DIRECTORY = fileURLToPath(new URL('../app/', import.m
 
 export const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
-/** Keeps the Expo CLI from contacting Expo's hosts, opening windows and adding TypeScript files. */
+/** Keeps the Expo CLI from contacting Expo's hosts and from opening windows. */
 export const EXPO_ENVIRONMENT = {
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
     EXPO_UNSTABLE_HEADLESS: '1',
-    EXPO_NO_TYPESCRIPT_SETUP: '1',
     BROWSER: 'none',
 };
 
