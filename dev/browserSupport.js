@@ -1,3 +1,4 @@
+import { API_MARKER_HEADER } from '@crewdue/domain/apiMarker';
 import cors from '@fastify/cors';
 
 import { pushInboxRoutes } from './fakes/pushInbox.js';
@@ -10,7 +11,7 @@ export function registerBrowserSupport(server) {
     server.register(cors, {
         origin: LOOPBACK_ORIGIN,
         methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
-        exposedHeaders: ['Retry-After'],
+        exposedHeaders: ['Retry-After', API_MARKER_HEADER],
         maxAge: PREFLIGHT_MAX_AGE_SECONDS,
     });
     server.register(pushInboxRoutes);

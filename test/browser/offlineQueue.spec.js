@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { API_MARKER_HEADER } from '@crewdue/domain/apiMarker';
 import { insertMember } from '../support/memberFixtures.js';
 import { createTask } from '../support/taskFixtures.js';
 import { expectAccessiblePage } from './support/accessibility.js';
@@ -15,7 +16,7 @@ import {
 
 const SERVER_ERROR = {
     status: 500,
-    headers: { 'access-control-allow-origin': '*' },
+    headers: { 'access-control-allow-origin': '*', 'access-control-expose-headers': '*', [API_MARKER_HEADER]: '1' },
     json: { code: 'internal_error', message: 'Injected by the test' },
 };
 

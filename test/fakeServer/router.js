@@ -1,3 +1,4 @@
+import { API_MARKER_HEADER } from '@crewdue/domain/apiMarker';
 import { collectFieldErrors } from '@crewdue/domain/validation/fieldErrors';
 import { idParamsSchema } from '@crewdue/domain/validation/fields';
 import {
@@ -60,13 +61,14 @@ function runRoute(database, { method, path, query = {}, headers, body = null }) 
 
 /** Answers `{ method, path, query, headers, body }` with `{ status, headers, body }`. Header names are in lower case. */
 export function routeRequest(database, request) {
+    const headers = { [API_MARKER_HEADER]: '1' };
     try {
         const [status, body = null] = runRoute(database, request);
-        return { status, headers: {}, body: JSON.parse(JSON.stringify(body)) };
+        return { status, headers, body: JSON.parse(JSON.stringify(body)) };
     } catch (error) {
         if (!(error instanceof ApiError)) {
             throw error;
         }
-        return { status: error.statusCode, headers: {}, body: JSON.parse(JSON.stringify(error)) };
+        return { status: error.statusCode, headers, body: JSON.parse(JSON.stringify(error)) };
     }
 }

@@ -14,8 +14,10 @@ const RETRYABLE_FAILURES = {
     'a 429': { refusal: buildRefusal(429, 'rate_limited') },
     'a 500': { refusal: buildRefusal(500, 'internal_error') },
     'a 503': { refusal: buildRefusal(503, 'database_unavailable') },
-    'foreign JSON with status 200': { refusal: { status: 200, body: { captive: true } } },
-    'foreign JSON with status 403': { refusal: { status: 403, body: { message: 'Forbidden' } } },
+    'foreign JSON with status 200': { refusal: { status: 200, body: { id: 'portal', captive: true } } },
+    'a foreign 204 without a body': { refusal: { status: 204 } },
+    'a gateway’s JSON with status 401': { refusal: { status: 401, body: { code: 'unauthorized', message: 'Log in' } } },
+    'a gateway’s JSON with status 403': { refusal: { status: 403, body: { code: 'forbidden', message: 'Blocked' } } },
     ...Object.fromEntries(
         [200, 204, 302, 400, 401, 403, 404, 409, 502, 511].map((status) => [
             `HTML with status ${status}`,
@@ -109,8 +111,9 @@ test('Retry-After outlasts a refresh, a reconnection and a new write', async (co
     assert.deepEqual(attemptSeconds, [0, 45, 45]);
 });
 
-test('replay resumes within 10 s of the server returning, with no network event', async (context) => {
-    const { server, readServerTask, advanceTime } = await startTimedReplay(context, { isUnreachable: true });
+test('replay resumes within 10 s of leaving a captive portal, despite its Retry-After', async (context) => {
+    const refusal = { status: 503, headers: { 'retry-after': '3600' }, body: PORTAL_PAGE };
+    const { server, readServerTask, advanceTime } = await startTimedReplay(context, { refusal });
     await advanceTime(92);
     server.setSwitches({});
     await advanceTime(10);

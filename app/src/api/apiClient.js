@@ -1,18 +1,12 @@
+import { API_MARKER_HEADER } from '@crewdue/domain/apiMarker';
 import axios from 'axios';
 import { RequestError } from './RequestError.js';
 
 const REQUEST_TIMEOUT_MS = 15_000;
-const ERROR_CODE_PATTERN = /^[a-z]+(_[a-z]+)*$/;
 
-/** Every successful body of the API is an object with at least one of these fields. */
-const API_BODY_FIELDS = ['id', 'items', 'task', 'member', 'generated_at', 'lead_minutes'];
-
-function isApiSuccess({ status, headers, data }) {
-    return status === 204 ? !headers['content-type']?.includes('html') : API_BODY_FIELDS.some((field) => data?.[field]);
-}
-
-function isApiError(body) {
-    return typeof body?.code === 'string' && ERROR_CODE_PATTERN.test(body.code) && typeof body.message === 'string';
+/** axios leaves a truncated JSON body as a string. */
+function isApiResponse({ status, headers, data }) {
+    return headers.has(API_MARKER_HEADER) && (status === 204 || typeof data === 'object');
 }
 
 /** Retry-After is a number of seconds or an HTTP date. */
@@ -22,8 +16,8 @@ function parseRetryAfterMs(header) {
 }
 
 function convertAxiosError({ response, message }) {
-    const retryAfterMs = parseRetryAfterMs(response?.headers['retry-after']);
-    if (!isApiError(response?.data)) {
+    const retryAfterMs = response?.status === 429 ? parseRetryAfterMs(response.headers['retry-after']) : undefined;
+    if (!response || !isApiResponse(response)) {
         return new RequestError('unreachable', message, { retryAfterMs });
     }
     const { status, data } = response;
@@ -54,8 +48,8 @@ export function createApiClient({ httpConfig, connection, token, onUnauthenticat
     }
 
     function verifyResponse(response) {
-        if (!isApiSuccess(response)) {
-            throw new Error(`The ${response.status} response to ${response.config.url} has none of ${API_BODY_FIELDS}`);
+        if (!isApiResponse(response)) {
+            throw new Error(`The ${response.status} response to ${response.config.url} is not a complete API response`);
         }
         connection.reportReachability(true);
         return response;

@@ -1,5 +1,4 @@
 import { MAX_PAGE_SIZE } from '@crewdue/domain/validation/fields';
-import { RequestError } from './RequestError.js';
 
 // Tasks and meetings, together "items", have routes of the same shape. `targetType` is 'task' or 'meeting'.
 
@@ -52,18 +51,15 @@ export async function readItemDetail(apiClient, targetType, targetId, signal) {
  * null after a delete, and `previousUpdatedAt` is the version that the write replaced, null for a create.
  */
 export async function sendWrite(apiClient, write) {
-    const { status, data } = await apiClient.request({
+    const { data } = await apiClient.request({
         ...buildWriteRoute(write),
         data: write.body,
         headers: { 'Idempotency-Key': write.id },
     });
-    if (write.action === 'delete' && status === 204) {
+    if (write.action === 'delete') {
         return { item: null };
     }
     const item = data.task ?? data;
-    if (item.id !== write.targetId) {
-        throw new RequestError('unreachable', `The response to write ${write.id} has the item id ${item.id}`);
-    }
     const replacedVersion = data.previous_updated_at ?? write.body.updated_at ?? item.updated_at;
     return { item, event: data.event, previousUpdatedAt: write.action === 'create' ? null : replacedVersion };
 }

@@ -1,3 +1,4 @@
+import { API_MARKER_HEADER } from '@crewdue/domain/apiMarker';
 import helmet from 'helmet';
 
 // Built once. The API serves only JSON, so nothing may be loaded or framed, and the headers for legacy browser
@@ -16,5 +17,6 @@ const applyHelmet = helmet({
 
 export function setSecurityHeaders(request, reply, done) {
     reply.header('cache-control', 'no-store');
+    reply.header(API_MARKER_HEADER, '1');
     applyHelmet(request.raw, reply.raw, done);
 }

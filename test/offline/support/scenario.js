@@ -1,3 +1,4 @@
+import { API_MARKER_HEADER } from '@crewdue/domain/apiMarker';
 import { dismissAllToasts, useToastStore } from '@crewdue/app/src/stores/toastStore.js';
 import { createFakeServer } from '../../fakeServer/fakeServer.js';
 import { createTask } from '../../support/taskFixtures.js';
@@ -15,9 +16,13 @@ export function listToastMessages() {
     return listToasts().map(({ message }) => message);
 }
 
-/** Returns a value for the fake server's `refusal` switch, with the API's own error body. */
+/** Returns a value for the fake server's `refusal` switch, with the API's own marker header and error body. */
 export function buildRefusal(status, code, headers) {
-    return { status, headers, body: { code, message: 'Refused by the test' } };
+    return {
+        status,
+        headers: { [API_MARKER_HEADER]: '1', ...headers },
+        body: { code, message: 'Refused by the test' },
+    };
 }
 
 /**
