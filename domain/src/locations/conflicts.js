@@ -42,8 +42,8 @@ export function replacePhysicalText(location, newPhysicalText, phoneRegion) {
     const { physicalText } = parseLocation(location, phoneRegion);
     const segments = splitLocationSegments(location, phoneRegion);
     const segment = segments.find(({ type, text }) => type === 'text' && text.includes(physicalText));
-    if (!segment) {
-        // The room's text is not contiguous, as in "Room 4 (Zoom), Building B".
+    if (!segment || (segment !== segments.at(-1) && segment.text.endsWith(physicalText))) {
+        // The room's text is not contiguous, as in "Room 4 (Zoom), Building B", or a link follows it without a space.
         const accessTexts = segments.filter(({ type }) => type !== 'text').map(({ text }) => text);
         return [newPhysicalText, ...accessTexts].join(' / ');
     }

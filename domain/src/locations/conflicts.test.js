@@ -70,6 +70,7 @@ test('replacePhysicalText keeps links, numbers and passcodes', () => {
         ['Room 4', 'Room 7'],
         ['Room 4 / https://meet.example.com/a PIN 1234', 'Room 7 / https://meet.example.com/a PIN 1234'],
         ['https://meet.example.com/Oslo / Oslo', 'https://meet.example.com/Oslo / Room 7'],
+        ['会議室https://meet.example.com/a', 'Room 7 / https://meet.example.com/a'],
         ['Room  4 (Zoom), Building B, +1 202 555 0100', 'Room 7 / +1 202 555 0100'],
     ];
     for (const [location, expectedLocation] of cases) {

@@ -47,7 +47,9 @@ function classifyLocation(segments, physicalText, actions) {
  */
 export function parseLocation(text, phoneRegion) {
     const segments = splitLocationSegments(text ?? '', phoneRegion);
-    const physicalText = extractPhysicalText(segments);
+    // The server stores physicalText and the keys, so they must not depend on phoneRegion, which can change.
+    const hasPhoneNumber = segments.some((segment) => segment.type === 'phone');
+    const physicalText = extractPhysicalText(hasPhoneNumber ? splitLocationSegments(text, null) : segments);
     const actions = listDistinctActions(segments);
     const displayTexts = segments.map((segment) => (segment.type === 'link' ? segment.action.label : segment.text));
     const conflictKey = physicalText && removeSeparators(foldSearchText(physicalText), SPACING_AND_PUNCTUATION);

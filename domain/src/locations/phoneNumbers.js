@@ -1,4 +1,5 @@
-import { parseDigits, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+// The smaller metadata sets check little more than length, which makes most digit runs valid German numbers.
+import { parseDigits, parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { ROOM_WORDS } from './vocabulary.js';
 
 const MIN_DIGIT_COUNT = 7;
@@ -11,12 +12,17 @@ const DIAL_SUFFIX =
     /^(?:((?: ?(?:,{2,} ?|[,;])(?:\d+(?: \d+)+#|[\d*#]+))+)|,? ?(?:x|ext\.?|extension) ?(\d+#?))(?![a-z\d])/i;
 const TRAILING_GROUP = /\s+\S+$/;
 
-// Digits of an address that would otherwise start or form a run of MIN_DIGIT_COUNT.
+// Digits of an address, date or time that would otherwise start or form a run of MIN_DIGIT_COUNT.
 const ADDRESS_DIGIT_PATTERNS = [
-    /〒\s?\d{3}-\d{4}/g, // Japanese postcode
+    /(?<![\d.])\d{1,2}([./])\d{1,2}\1(?:20\d{2})(?![.\d])/g, // Date
+    /(?<![\d.])\d{1,2}\.\d{2} ?[–-] ?\d{1,2}\.\d{2}(?!\.?\d)/g, // Time range
+    /(?<![\d.])\d{1,2}\.\d{4,}, ?-?\d{1,3}\.\d{4,}/g, // Latitude and longitude
+    /〒\s?\d{3}-\d{4}|^[1-9]\d{2}-\d{4}(?=\s?[\u4e00-\u9fff])/g, // Japanese postcode
+    /(?<=^|[a-z,] )(?:(\d{2})\d{2}-\1\d{2}|[1-9]\d{0,2} - \d{5})(?= [A-Z])/g, // "1200-1250 Market St", "12 - 00184 Roma"
     /\b[A-Z]{2} \d{5}-\d{4}(?![ -]?\d)/g, // US state and ZIP+4
     /(?<![\d+)][ .-]?)\b\d{4,5}-\d{3}(?![ .-]?\d)/g, // Brazilian or Portuguese postcode
     /(?<=[a-zß.] )[1-9]\d{1,2} \d{5}(?= [A-ZÄÖÜ])/g, // House number, postcode and town without a comma
+    /\b\d{1,2}(?=(?:st|nd|rd|th)\b)|(?<=\d{4} - )\d{1,3}(?= [A-Z])/g, // A floor or house number after a phone number
     /\brooms? (\d{2})\d{2}[-/]\1\d{2}(?![ .-]?\d)/gi, // Two adjoining rooms
     /(?<=[a-z] ?)[1-9]\d?(?=[ /](?:[ ().-]*\d){10})/gi, // The end of a name, before a complete phone number
     new RegExp(
@@ -65,18 +71,24 @@ function findCallRange(text, { start, end }, phoneRegion) {
     return { start, end: end + suffix.length, action };
 }
 
-/** Returns `{ start, end }` for each digit run of `text` that could be a phone number or meeting ID in any region. */
-export function findLongNumberRanges(text) {
+function findDigitRuns(text) {
     return Array.from(blankAddressDigits(text).matchAll(DIGIT_RUN))
         .filter((run) => hasEnoughDigits(run[0]))
         .map((run) => ({ start: run.index, end: run.index + run[0].length }));
+}
+
+/** Returns `{ start, end }` for all that could be a meeting ID, or a phone number and its dial sequence, in any region. */
+export function findLongNumberRanges(text) {
+    return findDigitRuns(text)
+        .map(({ start, end }) => ({ start, end: end + (DIAL_SUFFIX.exec(text.slice(end))?.[0].length ?? 0) }))
+        .filter(({ start }, index, ranges) => ranges.slice(0, index).every((range) => range.end <= start));
 }
 
 /** Returns `{ start, end, action }` for each phone number of `text`. A number without `+` requires `phoneRegion`. */
 export function findPhoneRanges(text, phoneRegion) {
     const callRanges = [];
     let offset = 0;
-    for (const { start, end } of findLongNumberRanges(text)) {
+    for (const { start, end } of findDigitRuns(text)) {
         // A run that starts before `offset` is the dial sequence of the previous number.
         const callRange =
             start >= offset &&

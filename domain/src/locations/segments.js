@@ -20,9 +20,9 @@ function createCredentialPattern(labelPattern, flags) {
 }
 
 const ACCESS_PATTERNS = [
-    /(?<=\ufffc)[!-~]*[a-z\d]/gi, // The remainder of a link that linkifyjs ended early
+    /(?<=\ufffc)(?![,;][A-Z][a-z]+(?!\S))[!-~]*[A-Za-z\d]/g, // The remainder of a link that linkifyjs ended early
     /\b(?:[a-z][a-z\d+.-]*:\/\/|(?:sips?|h323|mailto|skype|callto|facetime|msteams|javascript|data):)[^\s\ufffc]+(?<![,;])/gi,
-    /[\w.+-]+@[\w-]+(?:\.[\w-]+)+/g, // Email or SIP address
+    /[\wÀ-ӿ.+-]{1,64}@[\wÀ-ӿ-]+(?:\.[\wÀ-ӿ-]+)+/g, // Email or SIP address
     /\b[\w-]+(?:\.[\w-]+)*\.[a-z]{2,}(?::\d+)?[/?#][^\s\ufffc]+(?<![,;])/g, // Link under a private top-level domain
     /\b(?:[a-z\d-]{2,}\.){2,}[a-z]{2,}\b/g, // Host with a subdomain
     /\b(?:[\w-]+\.){2,}[A-Z]{2,}\/[^\s\ufffc]+(?<![,;])/g, // The same in upper case, with a path
@@ -32,13 +32,14 @@ const ACCESS_PATTERNS = [
     createCredentialPattern(createWordPattern(AMBIGUOUS_CREDENTIAL_LABELS) + CODE_LOOKAHEAD, 'gi'),
     createCredentialPattern(String.raw`(?!^)\b(?:ID|PIN)(?=\s)`, 'g'),
     /\b[a-z]{3}-[a-z]{4}-[a-z]{3}\b/g, // Google Meet code
-    /(?<=\b(?:zoom|teams|webex|meet)[\s:#(]{1,3})\d{3,}(?:[ -]\d{2,})*/gi, // Meeting ID after the service's name
+    // Meeting ID after the service's name
+    /(?<=(?:\b(?:zoom|teams|webex|meet)(?: meeting)?|会议)[\s:：#(]{1,3}|\bmeeting #)\d{3,}(?:[ -]\d{2,})*/gi,
     /(?<=\b(?:skype|facetime|discord|slack): )[^\s\ufffc]+(?<![,;])/gi, // Account name
 ];
 // Matched after phone numbers, of which they can be a part.
 const DIAL_CODE_PATTERNS = [
     /\*?\b(?:\d{3} (?=\d{3}\b))*\d+#|\*\d{3,}/g, // Keypad code
-    /\b(?:x|[Ee]xt\.? ?|[Ee]xtension )\d{3,}/g,
+    /\b(?:x|(?:[Ee]xt|[Ee]xtension|[Tt]el|[Pp]hone)[.:]? ?)\d{3,}/g, // Extension or internal number
     /\b(?:1-)?\d{3}-[A-Z\d-]{7,}/g, // Phone number with letters
     /(?<= [/|] )\d(?:[ -]?\d){4,}(?=$| [/|])/g, // Unlabelled code as a part of its own
 ];
