@@ -1,4 +1,7 @@
+import { MAX_LOCATION_LENGTH } from '../meetings/rules.js';
+import { countCodePoints } from '../text.js';
 import { findLinkRanges } from './links.js';
+import { parseLocation } from './parse.js';
 
 const TRAILING_SEPARATOR = /[\s/|,;:·–—-]+$/;
 const LEADING_SEPARATOR = /^[\s/|,;:.·–—-]+/;
@@ -17,15 +20,29 @@ export function removeLinks(text) {
     return findLinkRanges(text).reduceRight(removeRange, text).trim();
 }
 
-/** Moves the longest link of `location` to the first line of `notes`. Returns both fields, or null without a link. */
-export function moveLinkToNotes({ location, notes }) {
-    const [range] = findLinkRanges(location).sort((left, right) => right.end - right.start - (left.end - left.start));
-    if (!range) {
-        return null;
+export function fitsLocation(text) {
+    return countCodePoints(text.trim()) <= MAX_LOCATION_LENGTH;
+}
+
+function prependToNotes(texts, notes) {
+    return [...texts.filter((text) => !notes.includes(text)), notes].join('\n').trim();
+}
+
+/**
+ * Moves every link of `location` to the top of `notes`, because Join reads the notes only if the location has none.
+ * If the rest is still too long, as a pasted invitation is, it moves the whole text and keeps the room or address.
+ *
+ * @returns {{ movedPart: 'link' | 'text', values: { location: string, notes: string } }}
+ */
+export function moveLocationToNotes({ location, notes }) {
+    const remainder = removeLinks(location);
+    if (fitsLocation(remainder)) {
+        const links = findLinkRanges(location).map(({ start, end }) => location.slice(start, end));
+        return { movedPart: 'link', values: { location: remainder, notes: prependToNotes(links, notes) } };
     }
-    const link = location.slice(range.start, range.end);
+    const physicalText = parseLocation(location, null).physicalText ?? '';
     return {
-        location: removeRange(location, range).trim(),
-        notes: notes.includes(link) ? notes : `${link}\n${notes}`.trimEnd(),
+        movedPart: 'text',
+        values: { location: fitsLocation(physicalText) ? physicalText : '', notes: prependToNotes([location], notes) },
     };
 }

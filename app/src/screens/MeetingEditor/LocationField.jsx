@@ -1,6 +1,4 @@
-import { moveLinkToNotes } from '@crewdue/domain/locations/linkRemoval';
-import { MAX_LOCATION_LENGTH } from '@crewdue/domain/meetings/rules';
-import { countCodePoints } from '@crewdue/domain/text';
+import { fitsLocation, moveLocationToNotes } from '@crewdue/domain/locations/linkRemoval';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -12,23 +10,23 @@ import { SPACING } from '../../constants/layout.js';
 import { BookingStatus } from './BookingStatus.jsx';
 import { LocationSuggestionList } from './LocationSuggestionList.jsx';
 
-function LongLinkNotice({ control, location, onResolve }) {
+const LONG_LOCATION_MESSAGES = {
+    link: 'This link is too long for the location. In the notes it stays whole, and Join still opens it.',
+    text: 'This text is too long for the location. In the notes it stays whole, and Join opens any link in it.',
+};
+
+function LongLocationNotice({ control, location, onResolve }) {
     const notes = useWatch({ control, name: 'notes' });
-    const movedValues = moveLinkToNotes({ location, notes: notes ?? '' });
+    const { movedPart, values } = moveLocationToNotes({ location, notes: notes ?? '' });
     return (
-        movedValues && (
-            <Notice
-                tone="muted"
-                message="This link is too long for the location. In the notes it stays whole, and Join still opens it."
-            >
-                <AppButton
-                    variant="secondary"
-                    label="Move link to notes"
-                    style={styles.moveButton}
-                    onPress={() => onResolve(movedValues)}
-                />
-            </Notice>
-        )
+        <Notice tone="muted" message={LONG_LOCATION_MESSAGES[movedPart]}>
+            <AppButton
+                variant="secondary"
+                label={`Move ${movedPart} to notes`}
+                style={styles.moveButton}
+                onPress={() => onResolve(values)}
+            />
+        </Notice>
     );
 }
 
@@ -74,8 +72,8 @@ export function LocationField({ form: { control, setValue, setFocus }, meetingId
                     onSelect={(suggestion) => applyValues({ location: suggestion.location })}
                 />
             )}
-            {countCodePoints(location.trim()) > MAX_LOCATION_LENGTH && (
-                <LongLinkNotice control={control} location={location} onResolve={applyValues} />
+            {!fitsLocation(location) && (
+                <LongLocationNotice control={control} location={location} onResolve={applyValues} />
             )}
             <BookingStatus control={control} meetingId={meetingId} isTyping={isSuggesting} onResolve={applyValues} />
         </>
