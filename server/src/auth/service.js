@@ -1,6 +1,6 @@
 import { withTransaction } from '../database/transaction.js';
 import { DirectoryUnavailableError, InvalidCredentialsError, SecondFactorRequiredError } from '../errors.js';
-import { mirrorAuthenticatedAccount } from '../members/accountSync.js';
+import { findOrInsertMember } from '../members/accountSync.js';
 import { isUsernamePossible } from '../members/repository.js';
 import { deleteAttempt, markAttemptFailed } from './attemptRepository.js';
 import { createSession, deleteExpiredSessions } from './sessions.js';
@@ -42,7 +42,10 @@ async function authenticateAccount(server, credentials, clientAddress) {
 export async function signIn(server, credentials, clientAddress) {
     const account = await authenticateAccount(server, credentials, clientAddress);
     return withTransaction(server.pool, async (transaction) => {
-        const member = await mirrorAuthenticatedAccount(transaction, account);
+        const member = await findOrInsertMember(transaction, account);
+        if (!member.active) {
+            throw new InvalidCredentialsError();
+        }
         return { token: await createSession(transaction, member.id, server.clock.now()), member };
     });
 }

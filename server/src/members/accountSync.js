@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { buildAdvisoryLock, withTransaction } from '../database/transaction.js';
 import { computeMemberChanges } from './memberChanges.js';
 import { getPrimaryOrganisation, markAccountsSynced } from './organisationRepository.js';
-import { getMemberByCrmId, listMirroredColumns, upsertMembers } from './repository.js';
+import { findMemberByCrmId, listMirroredColumns, upsertMembers } from './repository.js';
 
 /**
  * @typedef {object} Account An enabled staff account. Its text is as the CRM holds it; the mirror normalises it.
@@ -24,11 +24,7 @@ import { getMemberByCrmId, listMirroredColumns, upsertMembers } from './reposito
  */
 
 const MAX_SYNC_ATTEMPT_COUNT = 3;
-
-async function lockMembers(transaction, organisation) {
-    transaction.enqueue(buildAdvisoryLock('account_mirror'));
-    return listMirroredColumns(transaction, organisation.id);
-}
+const MIRROR_LOCK = buildAdvisoryLock('account_mirror');
 
 async function mirrorAccounts(transaction, organisation, { members, accounts, isCompleteListing }) {
     const { createdMembers, updatedMembers, deactivatedMembers } = computeMemberChanges(members, accounts, {
@@ -49,15 +45,20 @@ function listAbsentMembers(members, accounts) {
     return members.filter((member) => member.active && member.crm_id !== null && !crmIds.has(member.crm_id));
 }
 
-async function listVerifiedAccounts(accountDirectory, members) {
+async function requireAccounts(accountDirectory) {
     const accounts = await accountDirectory.listAccounts();
     if (accounts.length === 0) {
         throw new Error('The account listing is empty');
     }
+    return accounts;
+}
+
+async function listVerifiedAccounts(accountDirectory, members) {
+    const accounts = await requireAccounts(accountDirectory);
     // A paged listing can skip an account when others change between its pages, so an absence is confirmed.
     const absentMembers = listAbsentMembers(members, accounts);
     if (absentMembers.length > 0) {
-        const confirmedMembers = listAbsentMembers(absentMembers, await accountDirectory.listAccounts());
+        const confirmedMembers = listAbsentMembers(absentMembers, await requireAccounts(accountDirectory));
         if (confirmedMembers.length < absentMembers.length) {
             throw new Error('An account that was absent from the account listing is present in a second listing');
         }
@@ -72,8 +73,9 @@ export async function syncAccounts({ pool, accountDirectory, clock }) {
         const members = await listMirroredColumns(pool, organisation.id);
         const accounts = await listVerifiedAccounts(accountDirectory, members);
         const counts = await withTransaction(pool, async (transaction) => {
+            transaction.enqueue(MIRROR_LOCK);
             // If a sign-in or another sync changed a member meanwhile, this listing may be the older one.
-            if (!isDeepStrictEqual(await lockMembers(transaction, organisation), members)) {
+            if (!isDeepStrictEqual(await listMirroredColumns(transaction, organisation.id), members)) {
                 return null;
             }
             await markAccountsSynced(transaction, organisation.id, clock.now());
@@ -97,10 +99,18 @@ export async function syncAccountsAndLog(server) {
     }
 }
 
-/** Mirrors the one `account` that the CRM has just authenticated, and returns its member. */
-export async function mirrorAuthenticatedAccount(transaction, account) {
+/**
+ * Returns the member of an `account` that the CRM has authenticated, which is inserted if no sync has mirrored it. An
+ * existing member is not updated: `account` can be older than a sync that has deactivated or demoted the member.
+ */
+export async function findOrInsertMember(transaction, account) {
     const organisation = await getPrimaryOrganisation(transaction);
-    const members = await lockMembers(transaction, organisation);
+    transaction.enqueue(MIRROR_LOCK);
+    const member = await findMemberByCrmId(transaction, organisation.id, account.crm_id);
+    if (member) {
+        return member;
+    }
+    const members = await listMirroredColumns(transaction, organisation.id);
     await mirrorAccounts(transaction, organisation, { members, accounts: [account], isCompleteListing: false });
-    return getMemberByCrmId(transaction, organisation.id, account.crm_id);
+    return findMemberByCrmId(transaction, organisation.id, account.crm_id);
 }

@@ -54,7 +54,11 @@ export function computeMemberChanges(members, accounts, { phoneRegion, isComplet
 
     const deactivatedMembers = members
         .filter((member) => member.active && !listedCrmIds.has(member.crm_id))
-        .filter((member) => listedUsernames.has(member.username) || (isCompleteListing && member.crm_id !== null))
+        .filter(
+            (member) =>
+                listedUsernames.has(normaliseUsername(member.username)) ||
+                (isCompleteListing && member.crm_id !== null),
+        )
         .map((member) => ({ ...member, active: false }));
     const changedMembers = mirroredMembers.filter(
         (member) => !isDeepStrictEqual(member, membersByCrmId.get(member.crm_id)),

@@ -15,19 +15,22 @@ export async function listMembers(database, organisationId) {
     return rows;
 }
 
-export async function getMemberByCrmId(database, organisationId, crmId) {
+export async function findMemberByCrmId(database, organisationId, crmId) {
     const { rows } = await database.query(sql`
         SELECT ${MEMBER_COLUMNS} FROM members WHERE org_id = ${organisationId} AND crm_id = ${crmId}`);
-    return rows[0];
+    return rows[0] ?? null;
 }
 
-/** Returns whether `username` can be a CRM account: it is an active member's, or no sync has succeeded yet. */
+/** Returns whether `username` can be a CRM account: it is an active mirrored member's, or no sync has succeeded yet. */
 export async function isUsernamePossible(database, username) {
     const { rowCount } = await database.query(sql`
         SELECT FROM organisations
         WHERE is_primary AND (
             accounts_synced_at IS NULL
-            OR EXISTS (SELECT FROM members WHERE org_id = organisations.id AND username = ${username} AND active)
+            OR EXISTS (
+                SELECT FROM members
+                WHERE org_id = organisations.id AND username = ${username} AND active AND crm_id IS NOT NULL
+            )
         )`);
     return rowCount > 0;
 }
@@ -43,7 +46,7 @@ export async function upsertMembers(transaction, organisationId, members) {
         return;
     }
     const memberRows = sql`json_populate_recordset(NULL::members, ${JSON.stringify(members)})`;
-    // The unique index is checked row by row, so usernames that change hands are released first.
+    // The unique index is checked row by row, so a username that moves to another member is released first.
     await transaction.query(sql`UPDATE members SET username = id WHERE id IN (SELECT id FROM ${memberRows})`);
     await transaction.query(sql`
         INSERT INTO members (org_id, ${MIRRORED_COLUMNS})

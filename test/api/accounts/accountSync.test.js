@@ -126,6 +126,19 @@ test('a sync leaves imported members and other organisations alone', async () =>
     }
 });
 
+test("an imported member becomes an account's by crm_id, and is deactivated if only the username matches", async () => {
+    const users = buildUsers(2);
+    await reset(users, { isSynced: false });
+    const linkedMember = await insertMember(testServer, { crm_id: users[0].id });
+    const unlinkedMember = await insertMember(testServer, { username: 'User1' });
+
+    await syncAccounts(testServer);
+
+    assert.equal((await signInAsMember(users[0])).id, linkedMember.id);
+    assert.notEqual((await signInAsMember(users[1])).id, unlinkedMember.id);
+    assert.equal((await request(unlinkedMember, 'GET', '/me')).status, 401);
+});
+
 const LISTING_FAULTS = [
     ['a CRM in maintenance mode', /status 503/, () => (crm.intercept = (crmRequest, reply) => reply.code(503).send())],
     ['a rejected key', /CRM_API_KEY/, () => (crm.intercept = (crmRequest, reply) => reply.code(401).send())],
@@ -159,6 +172,14 @@ for (const [name, expectedMessage, injectFault] of LISTING_FAULTS) {
         assert.deepEqual(await listMirroredMembers(), expectedMembers);
     });
 }
+
+test('an empty second listing confirms no absence', async () => {
+    await reset(buildUsers(2));
+    const listings = [(await testServer.accountDirectory.listAccounts()).slice(1), []];
+    const accountDirectory = { listAccounts: async () => listings.shift() };
+
+    await assert.rejects(syncAccounts({ ...testServer, accountDirectory }), /listing is empty/);
+});
 
 test('an older listing does not overwrite the result of a newer one', async () => {
     const users = buildUsers(2);

@@ -2,11 +2,14 @@ import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
 import { after, test } from 'node:test';
 import { createEspoCrmDirectory } from '@crewdue/server/integrations/espoCrm';
+import { syncAccounts } from '@crewdue/server/members/accountSync';
 import { buildCrmUser, startLoopbackCrm } from '../../support/loopbackCrm.js';
+import { insertMember } from '../../support/memberFixtures.js';
 import { createCrmTestServer } from './crmTestServer.js';
 
-const { crm, pool, organisation, request, reset, signIn, close } = await createCrmTestServer();
-after(close);
+const testServer = await createCrmTestServer();
+const { crm, pool, organisation, request, reset, signIn } = testServer;
+after(testServer.close);
 
 test('sign-in returns a working token and the member, and stores only the hash of the token', async () => {
     const user = buildCrmUser('ana', {
@@ -70,14 +73,16 @@ test('a wrong password and an unknown, disabled or portal account get the same a
     }
 });
 
-test('an unknown username reaches the CRM only until a sync has succeeded', async () => {
+test('an unknown or imported username reaches the CRM only until a sync has succeeded', async () => {
     const user = buildCrmUser('ana');
     await reset([user], { isSynced: false });
     assert.equal((await signIn(user)).status, 200);
 
     await reset([user]);
+    await insertMember(testServer, { username: 'imported' });
 
     assert.equal((await signIn(buildCrmUser('unknown'))).status, 401);
+    assert.equal((await signIn(buildCrmUser('imported'))).status, 401);
     assert.deepEqual(crm.requests, []);
 });
 
@@ -101,6 +106,30 @@ test("sign-in trusts the CRM's id when another account has taken a username sinc
     assert.notEqual(newSession.member.id, oldSession.member.id);
     assert.equal(newSession.member.is_admin, false);
     assert.equal((await request(oldSession, 'GET', '/me')).status, 401);
+});
+
+test('a sign-in with a username swapped since the last sync leaves the other member signed in', async () => {
+    const users = [buildCrmUser('ana'), buildCrmUser('ben')];
+    await reset(users);
+    const sessions = [(await signIn(users[0])).body, (await signIn(users[1])).body];
+    [users[0].userName, users[1].userName] = ['ben', 'ana'];
+
+    assert.equal((await signIn(users[0])).body.member.id, sessions[0].member.id);
+    assert.equal((await request(sessions[1], 'GET', '/me')).status, 200);
+});
+
+test('a sign-in that the CRM accepted just before a deactivation does not reactivate the member', async () => {
+    const user = buildCrmUser('ana');
+    await reset([user, buildCrmUser('ben')]);
+    crm.intercept = async (crmRequest, reply) => {
+        crm.intercept = null;
+        crm.users.shift();
+        await syncAccounts(testServer);
+        return reply.send({ user });
+    };
+
+    assert.equal((await signIn(user)).body.code, 'invalid_credentials');
+    assert.equal((await testServer.listMirroredMembers())[0].active, false);
 });
 
 test('a two-factor account gets a token only with its password and its code', async () => {
