@@ -34,18 +34,30 @@ const QUOTA_WAIT_TIMEOUT_MS = 8_000;
 const MIN_POLL_INTERVAL_MS = 40;
 const MAX_POLL_INTERVAL_MS = 320;
 
-/** Returns whether `limit` has quota now, as opposed to once attempts in flight end. Throws if failures exhaust it. */
-function hasQuota({ scope, maxCount, windowMs, appliesTo }, attempts) {
-    const countedAttempts = attempts.filter((attempt) => attempt.ageMs < windowMs && appliesTo(attempt));
+/** `retryDelayMs` is positive while failures exhaust `limit`. `hasQuota` also counts the attempts in flight. */
+function computeUsage(limit, attempts) {
+    const countedAttempts = attempts.filter((attempt) => attempt.ageMs < limit.windowMs && limit.appliesTo(attempt));
     const failures = countedAttempts.filter((attempt) => attempt.status !== 'in_flight');
-    if (failures.length < maxCount) {
-        return countedAttempts.length < maxCount;
+    return {
+        limit,
+        hasQuota: countedAttempts.length < limit.maxCount,
+        hasTimeouts: failures.some((attempt) => attempt.status === 'timed_out'),
+        retryDelayMs: failures.length < limit.maxCount ? 0 : limit.windowMs - failures[limit.maxCount - 1].ageMs,
+    };
+}
+
+/** Returns whether every limit has quota now. If failures exhaust any, throws for the one that is released last. */
+function hasQuota(attempts) {
+    const usages = LIMITS.map((limit) => computeUsage(limit, attempts));
+    const [{ limit, hasTimeouts, retryDelayMs }] = usages.sort((left, right) => right.retryDelayMs - left.retryDelayMs);
+    if (retryDelayMs === 0) {
+        return usages.every((usage) => usage.hasQuota);
     }
-    const message = `${maxCount} sign-ins failed ${scope} within ${windowMs / 1000} s`;
-    if (failures.some((attempt) => attempt.status === 'timed_out')) {
+    const message = `${limit.maxCount} sign-ins failed ${limit.scope} within ${limit.windowMs / 1000} s`;
+    if (hasTimeouts) {
         throw new DirectoryUnavailableError(new Error(`${message}, timeouts included`));
     }
-    throw new RateLimitedError(message, windowMs - failures[maxCount - 1].ageMs);
+    throw new RateLimitedError(message, retryDelayMs);
 }
 
 function tryReserveAttempt({ pool, clock }, caller) {
@@ -58,9 +70,7 @@ function tryReserveAttempt({ pool, clock }, caller) {
             const isAbandoned = row.status === 'in_flight' && ageMs > ABANDONED_ATTEMPT_AGE_MS;
             return { ...row, ageMs, status: isAbandoned ? 'timed_out' : row.status };
         });
-        // Every limit is evaluated, so that an exhausted one refuses at once instead of after a wait for another.
-        const mustWait = LIMITS.map((limit) => hasQuota(limit, attempts)).includes(false);
-        return mustWait ? null : insertAttempt(transaction, caller, now);
+        return hasQuota(attempts) ? insertAttempt(transaction, caller, now) : null;
     });
 }
 

@@ -71,6 +71,14 @@ test('an address or an IPv6 /64 gets 5 failures a minute, unknown usernames incl
     assert.equal((await signIn(users[0], { address: '2001:db8:1::1' })).status, 200);
 });
 
+test('Retry-After is that of the exhausted limit that is released last', async () => {
+    await countStatuses(5, (index) => signIn(users[0], { ...WRONG_PASSWORD, address: buildAddress(index) }));
+    clock.advance(40_000);
+    await countStatuses(5, (index) => signIn(buildCrmUser(`unknown${index}`)));
+
+    assert.equal((await signIn(users[0])).headers['retry-after'], '60');
+});
+
 test('a success does not clear earlier failures', async () => {
     await countStatuses(4, () => signIn(users[0], WRONG_PASSWORD));
     assert.equal((await signIn(users[0])).status, 200);
