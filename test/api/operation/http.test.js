@@ -4,6 +4,7 @@ import { connect } from 'node:net';
 import { text as readText } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 import { insertMember } from '../../support/memberFixtures.js';
+import { buildTaskBody } from '../../support/taskFixtures.js';
 import { createTestServer } from '../../support/testServer.js';
 
 const JSON_HEADERS = { 'content-type': 'application/json' };
@@ -104,6 +105,15 @@ test('a body can be empty or up to 64 KiB', async () => {
     assert.equal((await sendBody('{}'.padEnd(65_536))).status, 204);
     const { status, body } = await sendBody('{}'.padEnd(65_537));
     assert.deepEqual([status, body.code], [413, 'payload_too_large']);
+});
+
+test('a body that is not UTF-8 is refused', async () => {
+    const member = await insertMember(testServer);
+    const bytes = Buffer.from(JSON.stringify(buildTaskBody(member, { title: 'Café' })), 'latin1');
+
+    const { status, body } = await request(member, 'POST', '/tasks', { body: bytes, headers: JSON_HEADERS });
+
+    assert.deepEqual([status, body.field_errors], [400, { body: 'invalid_characters' }]);
 });
 
 test('the rate limit counts each member across routes, and spares other members and the health check', async () => {
