@@ -124,12 +124,12 @@ function parseVariables(schema, env) {
         Object.keys(schema.shape).map((name) => [name, env[name]?.trim() || undefined]),
     );
     const result = schema.safeParse(variables);
-    const problems = [
+    const errorMessages = [
         ...(result.error?.issues ?? []).map((issue) => describeIssue(issue, variables)),
         ...CHANNEL_VARIABLES.flatMap((names) => describeIncompleteChannel(names, variables)),
     ];
-    if (problems.length > 0) {
-        throw new CommandError(problems.join('\n'));
+    if (errorMessages.length > 0) {
+        throw new CommandError(errorMessages.join('\n'));
     }
     return result.data;
 }

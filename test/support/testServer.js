@@ -14,7 +14,7 @@ export const TEST_ENV = {
     LOG_LEVEL: 'error',
 };
 
-/** Follows real time until `set` or `advance` is called, and stands still from then on. */
+/** Follows real time until `set` or `advance` is called, and is fixed from then on. */
 function createTestClock(initialTime) {
     let fixedTime = initialTime;
     const clock = {

@@ -20,7 +20,7 @@ async function assertDatabaseIsSupported(client) {
     }
 }
 
-/** Applies the pending migrations in one transaction. Instances that start together take turns on an advisory lock. */
+/** Applies the pending migrations in one transaction. An advisory lock serialises instances that start together. */
 export async function migrateDatabase(databaseUrl) {
     // Not a pooled client: a migration may outlast the pool's statement timeout.
     const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });

@@ -40,7 +40,7 @@ export function createPool(databaseUrl, poolOptions) {
         connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
         // Detects a peer that stopped answering, which statement_timeout cannot.
         query_timeout: STATEMENT_TIMEOUT_MS + 2_000,
-        // A connection keeps its prepared statements, so it is worth keeping.
+        // Longer than the default 10 s: closing a connection discards its prepared statements.
         idleTimeoutMillis: 300_000,
         keepAlive: true,
         keepAliveInitialDelayMillis: 30_000,

@@ -18,8 +18,8 @@ function convertToApiError(error, request) {
     }
     if (error instanceof ZodError) {
         const fieldErrors = collectFieldErrors(error);
-        const problems = Object.entries(fieldErrors).map(([field, code]) => `${field}: ${code}`);
-        return new ValidationError(`Invalid request (${problems.join(', ')})`, fieldErrors);
+        const errorMessages = Object.entries(fieldErrors).map(([field, code]) => `${field}: ${code}`);
+        return new ValidationError(`Invalid request (${errorMessages.join(', ')})`, fieldErrors);
     }
     if (error.statusCode === 413) {
         return new PayloadTooLargeError(`The request body exceeds ${request.routeOptions.bodyLimit} bytes`);
