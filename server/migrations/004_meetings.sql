@@ -27,6 +27,8 @@ CREATE INDEX meetings_location_start_idx ON meetings (org_id, conflict_hash, sta
     WHERE NOT deleted AND conflict_hash IS NOT NULL;
 CREATE INDEX meetings_location_organiser_idx ON meetings (org_id, conflict_hash, organiser_id)
     WHERE NOT deleted AND conflict_hash IS NOT NULL;
+CREATE INDEX meetings_location_backfill_idx ON meetings (start_at)
+    WHERE suggestion_hash IS NULL AND btrim(location) <> '';
 
 CREATE TABLE meeting_attendees (
     meeting_id uuid NOT NULL,
@@ -40,15 +42,22 @@ CREATE TABLE meeting_attendees (
 
 CREATE INDEX meeting_attendees_member_idx ON meeting_attendees (member_id, start_at, meeting_id);
 
-CREATE FUNCTION copy_meeting_start() RETURNS trigger LANGUAGE plpgsql AS $$
+-- Copies start_at, and skips an imported row for the organiser, whom visible_meetings would list twice.
+CREATE FUNCTION prepare_meeting_attendee() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+    is_organiser boolean;
 BEGIN
-    SELECT start_at INTO NEW.start_at FROM meetings WHERE id = NEW.meeting_id;
+    SELECT start_at, organiser_id = NEW.member_id INTO NEW.start_at, is_organiser
+    FROM meetings WHERE id = NEW.meeting_id;
+    IF is_organiser THEN
+        RETURN NULL;
+    END IF;
     RETURN NEW;
 END
 $$;
 
-CREATE TRIGGER meeting_attendees_copy_start BEFORE INSERT ON meeting_attendees
-FOR EACH ROW EXECUTE FUNCTION copy_meeting_start();
+CREATE TRIGGER meeting_attendees_insert BEFORE INSERT ON meeting_attendees
+FOR EACH ROW EXECUTE FUNCTION prepare_meeting_attendee();
 
 -- Each meeting once for every member who can open it. Equivalent to canOpenMeeting in domain/src/meetings.
 CREATE VIEW visible_meetings AS

@@ -6,9 +6,9 @@ function hashKey(key) {
     return key ? hash('sha256', key, 'base64url') : null;
 }
 
-/** Returns the columns of `meetings` that derive from `location`, which may be null. */
-export function deriveLocationColumns(location, phoneRegion) {
-    const { physicalText, conflictKey, suggestionKey } = parseLocation(location, phoneRegion);
+/** Returns the columns of `meetings` that derive from `location`, which may be null. No phone region changes them. */
+export function deriveLocationColumns(location) {
+    const { physicalText, conflictKey, suggestionKey } = parseLocation(location, null);
     return {
         physical_location: physicalText,
         conflict_hash: hashKey(conflictKey),

@@ -4,7 +4,7 @@ import { deriveLocationColumns } from './columns.js';
 
 /** Lists every booking of the query's physical location in its range, and names those that `actor` can open. */
 export async function listLocationConflicts(database, actor, query) {
-    const { conflict_hash: conflictHash } = deriveLocationColumns(query.location, actor.organisation.phone_region);
+    const { conflict_hash: conflictHash } = deriveLocationColumns(query.location);
     if (conflictHash === null) {
         return [];
     }

@@ -15,12 +15,12 @@ function buildNotifications(meeting, memberIds, kind, body) {
 }
 
 /** Shortens each link to its host: a push has little space, and shows on a locked screen. */
-function formatLocation(actor, location) {
-    return location && parseLocation(location, actor.organisation.phone_region).displayText;
+function formatLocation(location) {
+    return location && parseLocation(location, null).displayText;
 }
 
 function buildInvites(actor, meeting, memberIds) {
-    const location = formatLocation(actor, meeting.location);
+    const location = formatLocation(meeting.location);
     return buildNotifications(meeting, memberIds, 'meeting_invite', (timezone) =>
         [`${actor.display_name} invited you`, formatZonedTime(meeting.start_at, timezone), location]
             .filter(Boolean)
@@ -53,10 +53,7 @@ function buildChangeNotices(actor, previousMeeting, meeting, memberIds, requeste
     const hasNewDuration = computeDurationMs(previousMeeting) !== computeDurationMs(meeting);
     const locationChange =
         hasChanged('location') &&
-        describeLocationChange(
-            formatLocation(actor, previousMeeting.location),
-            formatLocation(actor, meeting.location),
-        );
+        describeLocationChange(formatLocation(previousMeeting.location), formatLocation(meeting.location));
 
     return buildNotifications(meeting, memberIds, 'meeting_changed', (timezone) => {
         const parts = [

@@ -7,8 +7,8 @@ const MUTABLE_COLUMNS = sql`
     title, start_at, end_at, previous_start_at, location, previous_location, notes, state, updated_at,
     physical_location, conflict_hash, suggestion_hash`;
 
-function buildMutableValues(organisation, meeting) {
-    const derived = deriveLocationColumns(meeting.location, organisation.phone_region);
+function buildMutableValues(meeting) {
+    const derived = deriveLocationColumns(meeting.location);
     return sql`
         ${meeting.title}, ${meeting.start_at}, ${meeting.end_at}, ${meeting.previous_start_at}, ${meeting.location},
         ${meeting.previous_location}, ${meeting.notes}, ${meeting.state}, ${meeting.updated_at},
@@ -18,9 +18,7 @@ function buildMutableValues(organisation, meeting) {
 export async function insertMeetingRow(transaction, organisation, meeting) {
     const { rowCount } = await transaction.query(sql`
         INSERT INTO meetings (id, org_id, organiser_id, ${MUTABLE_COLUMNS})
-        VALUES (
-            ${meeting.id}, ${organisation.id}, ${meeting.organiser_id}, ${buildMutableValues(organisation, meeting)}
-        )
+        VALUES (${meeting.id}, ${organisation.id}, ${meeting.organiser_id}, ${buildMutableValues(meeting)})
         ON CONFLICT (id) DO NOTHING`);
     if (rowCount === 0) {
         throw new AlreadyExistsError(`A meeting with id ${meeting.id} already exists`);
@@ -44,10 +42,8 @@ export async function insertAttendees(transaction, organisation, meetingId, memb
     }
 }
 
-export function buildMeetingUpdate(organisation, meeting) {
-    return sql`
-        UPDATE meetings SET (${MUTABLE_COLUMNS}) = (${buildMutableValues(organisation, meeting)})
-        WHERE id = ${meeting.id}`;
+export function buildMeetingUpdate(meeting) {
+    return sql`UPDATE meetings SET (${MUTABLE_COLUMNS}) = (${buildMutableValues(meeting)}) WHERE id = ${meeting.id}`;
 }
 
 /** Stores the responses of `meeting.attendees` and deletes every other attendee. It inserts none. */

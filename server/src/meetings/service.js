@@ -81,7 +81,7 @@ export async function editMeeting(context, meetingId, patch) {
     const attendeeDiff = diffAttendees(previousMeeting, meeting);
     await insertAttendees(transaction, actor.organisation, meetingId, attendeeDiff.addedIds);
     transaction.enqueue(buildAttendeesUpdate(meeting));
-    transaction.enqueue(buildMeetingUpdate(actor.organisation, meeting));
+    transaction.enqueue(buildMeetingUpdate(meeting));
     await notifyMeetingEdited(context, {
         previousMeeting,
         meeting,
