@@ -8,9 +8,12 @@ import { MemberAvatar } from '../../components/MemberAvatar.jsx';
 import { SPACING } from '../../constants/layout.js';
 import { ATTENDEE_RESPONSE_CHIPS } from '../../constants/meetingLabels.js';
 import { useMembers } from '../../hooks/useMembers.js';
+import { compareNames } from '../../utils/compareNames.js';
 import { formatMemberName } from '../../utils/textFormats.js';
 
 const COLLAPSED_ROW_COUNT = 10;
+// The rows are not virtualised, and a meeting can have 500.
+const ROW_COUNT_INCREMENT = 50;
 const ORGANISER_CHIP = { label: 'Organiser', tone: 'info' };
 
 function ParticipantRow({ member, chip }) {
@@ -30,7 +33,7 @@ function groupAttendees(attendees, membersById) {
     function getName(attendee) {
         return formatMemberName(membersById.get(attendee.member_id));
     }
-    const sortedAttendees = [...attendees].sort((left, right) => getName(left).localeCompare(getName(right)));
+    const sortedAttendees = [...attendees].sort((left, right) => compareNames(getName(left), getName(right)));
     return Object.keys(ATTENDEE_RESPONSE_CHIPS)
         .map((response) => [response, sortedAttendees.filter((attendee) => attendee.response === response)])
         .filter(([, group]) => group.length > 0);
@@ -59,8 +62,8 @@ export function AttendeeCard({ meeting }) {
             {attendees.length > rowLimit && (
                 <AppButton
                     variant="text"
-                    label={`Show all ${attendees.length}`}
-                    onPress={() => setRowLimit(Infinity)}
+                    label={`Show more (${attendees.length - rowLimit})`}
+                    onPress={() => setRowLimit(rowLimit + ROW_COUNT_INCREMENT)}
                 />
             )}
         </Card>

@@ -1,7 +1,6 @@
 import { countAllTasks, ZERO_COUNTS } from '@crewdue/domain/progress/counts';
 import { buildMemberFilter, buildProjectFilter } from '@crewdue/domain/progress/drillDown';
-
-const NAME_COLLATOR = new Intl.Collator(undefined, { numeric: true });
+import { compareNames } from '../../utils/compareNames.js';
 
 // Each is applied to rows in name order, which therefore breaks ties.
 const ROW_COMPARATORS = {
@@ -12,7 +11,7 @@ const ROW_COMPARATORS = {
 };
 
 function compareNames(left, right) {
-    return NAME_COLLATOR.compare(left.name, right.name);
+    return compareNames(left.name, right.name);
 }
 
 /** Returns the rows of `by_project` by name, with "No project" last. */
