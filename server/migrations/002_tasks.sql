@@ -97,6 +97,13 @@ DECLARE
 BEGIN
     -- The server writes both copies in one statement, so only a change made by hand or by an import updates a task.
     IF cardinality(stale_task_ids) > 0 THEN
+        IF EXISTS (
+            SELECT FROM tasks JOIN task_assignees ON task_id = tasks.id JOIN members ON members.id = member_id
+            WHERE tasks.id = ANY (stale_task_ids) AND members.org_id <> tasks.org_id
+        ) THEN
+            RAISE check_violation USING CONSTRAINT = 'task_assignees_same_organisation',
+                MESSAGE = 'task_assignees.member_id must be a member of the organisation of task_id';
+        END IF;
         UPDATE tasks
         SET assignee_ids = ARRAY(SELECT member_id FROM task_assignees WHERE task_id = tasks.id ORDER BY member_id)
         WHERE id = ANY (stale_task_ids);

@@ -72,6 +72,7 @@ describe('changes made by SQL', () => {
         tasks_due_after_start: { start_at: '2030-01-01T00:00:00Z', due_at: '2030-01-01T00:00:00Z' },
         tasks_completed_when_done: { state: 'done', completed_at: null },
         tasks_org_id_creator_id_fkey: { creator_id: foreignAdmin.id },
+        task_assignees_same_organisation: { assignee_ids: [assignee.id, foreignAdmin.id] },
     };
     for (const [constraint, fields] of Object.entries(violations)) {
         it(`cannot violate ${constraint}`, async () => {
