@@ -39,8 +39,11 @@ export function createGorushSender({ relayUrl, iosTopic, timeoutMs }) {
                 body: JSON.stringify({ notifications: [notification] }),
                 timeoutMs,
             });
-            // Gorush responds with 200 when delivery fails, and reports the failure in logs.
-            const { logs } = await response.json();
+            // Gorush responds with 200 when it drops a push for a disabled platform, and when delivery fails.
+            const { counts, logs } = await response.json();
+            if (counts === 0) {
+                throw new Error(`Push relay dropped the push: its ${message.platform}.enabled setting is false`);
+            }
             const failure = logs?.find((log) => log.type === 'failed-push' && log.notif_id === notification.notif_id);
             if (failure) {
                 const ErrorClass = UNREGISTERED_ERROR_PATTERN.test(failure.error) ? UnregisteredDeviceError : Error;

@@ -207,6 +207,15 @@ describe('PushSender', { concurrency: true }, () => {
         });
     }
 
+    test('a 200 that counts no target, as for a disabled platform, rejects', async (context) => {
+        const { url } = await startLoopbackGateway(context, (response) =>
+            response.end('{"counts":0,"logs":[],"success":"ok"}'),
+        );
+        await assert.rejects(createGorushSender({ relayUrl: url, iosTopic: 'topic' }).send(message), {
+            message: 'Push relay dropped the push: its ios.enabled setting is false',
+        });
+    });
+
     test("a 200 that is not the relay's JSON rejects", async (context) => {
         const { url } = await startLoopbackGateway(context, (response) => response.end('<html>'));
         await assert.rejects(createGorushSender({ relayUrl: url, iosTopic: 'topic' }).send(message), SyntaxError);
