@@ -10,7 +10,7 @@ const ROW_COMPARATORS = {
     percent: (left, right) => (right.percent_done ?? -1) - (left.percent_done ?? -1),
 };
 
-function compareNames(left, right) {
+function compareRowNames(left, right) {
     return compareNames(left.name, right.name);
 }
 
@@ -24,7 +24,7 @@ export function listProjectRows(projectCounts, filter, projectsById) {
             filter: buildProjectFilter(filter, counts.project_id),
             counts,
         }))
-        .sort((left, right) => !left.counts.project_id - !right.counts.project_id || compareNames(left, right));
+        .sort((left, right) => !left.counts.project_id - !right.counts.project_id || compareRowNames(left, right));
 }
 
 /** Returns the rows of `by_member` by name. */
@@ -36,7 +36,7 @@ export function listMemberRows(memberCounts, filter, membersById) {
             const statusLabel = member.active ? null : 'Inactive';
             return { key: `member-${id}`, name, statusLabel, filter: buildMemberFilter(filter, id), counts, member };
         })
-        .sort(compareNames);
+        .sort(compareRowNames);
 }
 
 /** Appends zero counts for the active members that `memberCounts` lacks. */
