@@ -7,6 +7,8 @@ export const NOTIFICATION_PUSH_QUEUE = 'notification-push';
 /** Each channel has its own queue, so a gateway that does not respond delays no other channel. */
 export const REMINDER_QUEUES_BY_CHANNEL = { push: 'reminder-push', email: 'reminder-email', sms: 'reminder-sms' };
 
+export const DELIVERY_QUEUE_NAMES = [NOTIFICATION_PUSH_QUEUE, ...Object.values(REMINDER_QUEUES_BY_CHANNEL)];
+
 const RETRY_DELAY_SECONDS = 300;
 
 // pg-boss fails, and so retries, a job that has been active for longer: its server is assumed to have crashed.
@@ -31,18 +33,18 @@ export function startBoss(pool, boss, queues) {
 /** Installs or upgrades pg-boss's schema and the delivery queues, so that transactions can enqueue jobs. */
 export async function installJobSchema(pool) {
     const boss = createBoss(pool, { schedule: false, supervise: false });
-    const queues = [NOTIFICATION_PUSH_QUEUE, ...Object.values(REMINDER_QUEUES_BY_CHANNEL)].map((name) => ({ name }));
+    const queues = DELIVERY_QUEUE_NAMES.map((name) => ({ name }));
     await startBoss(pool, boss, queues);
     await boss.stop({ graceful: false });
 }
 
 /**
- * Returns a statement that enqueues one delivery job for each `(queue_name, data)` row of the query `jobRows`.
+ * Returns a statement that enqueues one delivery job for each `(queue_name, data, priority)` row of `jobRows`.
  * It uses pg-boss's direct table access, so the jobs share a statement with the rows that they deliver.
  */
 export function buildJobInsert(jobRows, { retryLimit }) {
     return sql`
-        INSERT INTO pgboss.job (name, data, retry_limit, retry_delay, expire_in)
-        SELECT queue_name, data, ${retryLimit}, ${RETRY_DELAY_SECONDS}, make_interval(secs => ${JOB_TIMEOUT_SECONDS})
-        FROM (${jobRows}) AS job (queue_name, data)`;
+        INSERT INTO pgboss.job (name, data, priority, retry_limit, retry_delay, expire_in)
+        SELECT job.*, ${retryLimit}, ${RETRY_DELAY_SECONDS}, make_interval(secs => ${JOB_TIMEOUT_SECONDS})
+        FROM (${jobRows}) AS job (queue_name, data, priority)`;
 }

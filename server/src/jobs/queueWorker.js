@@ -1,7 +1,17 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
-const MAX_CONCURRENT_JOBS = 20;
+const CONCURRENCY_LIMIT = 20;
 const POLLING_INTERVAL_MS = 500;
+
+// A job that has run for this long no longer counts towards CONCURRENCY_LIMIT, so stalled sends block no other job.
+// The senders' timeouts bound the number of stalled jobs.
+const STALL_THRESHOLD_MS = 2000;
+
+/** Keeps `promise`, which must not reject, in the set `pendingPromises` until it resolves. */
+function trackPromise(pendingPromises, promise) {
+    pendingPromises.add(promise);
+    promise.then(() => pendingPromises.delete(promise));
+}
 
 /**
  * Runs `handleJob(data)` for the jobs of `queueName` concurrently, and completes or fails each on its own. (pg-boss's
@@ -10,6 +20,7 @@ const POLLING_INTERVAL_MS = 500;
  */
 export async function runQueueWorker({ boss, queueName, handleJob, log, signal }) {
     const runningJobs = new Set();
+    const countedJobs = new Set();
 
     async function runJob(job) {
         try {
@@ -23,16 +34,17 @@ export async function runQueueWorker({ boss, queueName, handleJob, log, signal }
     }
 
     function startJob(job) {
-        const runningJob = runJob(job)
-            .catch((error) => log.error({ err: error, queueName, jobId: job.id }, 'Job result was not stored'))
-            .finally(() => runningJobs.delete(runningJob));
-        runningJobs.add(runningJob);
+        const runningJob = runJob(job).catch((error) =>
+            log.error({ err: error, queueName, jobId: job.id }, 'Job result was not stored'),
+        );
+        trackPromise(runningJobs, runningJob);
+        trackPromise(countedJobs, Promise.race([runningJob, delay(STALL_THRESHOLD_MS, undefined, { ref: false })]));
     }
 
     while (!signal.aborted) {
-        const batchSize = MAX_CONCURRENT_JOBS - runningJobs.size;
+        const batchSize = CONCURRENCY_LIMIT - countedJobs.size;
         if (batchSize === 0) {
-            await Promise.race(runningJobs);
+            await Promise.race(countedJobs);
             continue;
         }
         // fetch resolves to no jobs while the database is unavailable.

@@ -15,7 +15,7 @@ export function buildNotificationInsert(notifications, now) {
 /** As buildNotificationInsert, and also enqueues a push for each member who has push on and a device. */
 export function buildPushedNotificationInsert(notifications, now) {
     const jobRows = sql`
-        SELECT ${NOTIFICATION_PUSH_QUEUE}::text, jsonb_build_object('notification_id', inserted.id)
+        SELECT ${NOTIFICATION_PUSH_QUEUE}::text, jsonb_build_object('notification_id', inserted.id), 0 AS priority
         FROM inserted
         WHERE (SELECT 'push' = ANY(channels) FROM ${RECIPIENTS} AS recipients WHERE recipients.id = inserted.member_id)`;
     return sql`

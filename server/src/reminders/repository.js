@@ -15,8 +15,11 @@ const CLAIM_BATCH_SIZE = 5000;
  * once, and a channel that is turned on later gets no backlog.
  */
 export async function claimDueReminders(client, now, configuredChannels) {
+    // The priority orders a queue round-robin by member, so one member's backlog precedes no other member's reminder.
     const jobRows = sql`
-        SELECT ${JSON.stringify(REMINDER_QUEUES_BY_CHANNEL)}::jsonb ->> channel, jsonb_build_object('reminder_log_id', id)
+        SELECT ${JSON.stringify(REMINDER_QUEUES_BY_CHANNEL)}::jsonb ->> channel,
+            jsonb_build_object('reminder_log_id', id),
+            -row_number() OVER (PARTITION BY member_id, channel) AS priority
         FROM deliveries`;
     const statement = sql`
         WITH due AS (
@@ -42,7 +45,7 @@ export async function claimDueReminders(client, now, configuredChannels) {
             SELECT target_type, target_id, target_at, member_id, kind, channel
             FROM claimed, unnest(channels) AS channel
             WHERE channel = ANY(${configuredChannels})
-            RETURNING id, channel
+            RETURNING id, member_id, channel
         ), jobs AS (${buildJobInsert(jobRows, { retryLimit: JOB_RETRY_LIMIT })})
         SELECT target_type, target_id, target_at, title, location, kind, member_id, timezone
         FROM claimed

@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { after, test } from 'node:test';
 import { UnregisteredDeviceError } from '@crewdue/server/integrations/gorushSender';
+import { createBoss, REMINDER_QUEUES_BY_CHANNEL } from '@crewdue/server/jobs/jobQueue';
 import { enqueueDueReminders } from '@crewdue/server/reminders/scan';
 import { advanceTime, drainDeliveryQueues } from '../../support/deliveryJobs.js';
 import { sendMeetingPatch } from '../../support/meetingFixtures.js';
-import { requestStateChange, requestTaskEdit } from '../../support/taskFixtures.js';
+import { insertTasks, requestStateChange, requestTaskEdit } from '../../support/taskFixtures.js';
 import { createTestServer } from '../../support/testServer.js';
 import { waitUntil } from '../../support/waitUntil.js';
 import { listEmails, listPushes, registerDevice, savePreferences } from '../../support/notificationFixtures.js';
@@ -178,9 +179,12 @@ test('a push to an uninstalled app is not logged as sent', async (context) => {
     ]);
 });
 
-test('a refused address and a blocked send delay no other recipient or channel', async (context) => {
+test('a refused address and blocked sends delay no other recipient or channel', async (context) => {
     const { member: refusedMember } = await insertDueTask();
     const { member: blockedMember } = await insertDueTask();
+    // With the first task, twice a worker's concurrency limit.
+    const blockedTask = { creator_id: blockedMember.id, due_at: buildRelativeTimestamp(testServer, 20 * MINUTE_MS) };
+    await insertTasks(testServer, Array(39).fill(blockedTask));
     const pushToken = await registerDevice(testServer, blockedMember);
     const blockController = new AbortController();
     const unblocked = once(blockController.signal, 'abort');
@@ -194,11 +198,11 @@ test('a refused address and a blocked send delay no other recipient or channel',
     });
     const cycle = runReminderCycle(testServer);
     try {
-        await waitUntil(() => mock.callCount() === 2);
+        await waitUntil(() => mock.callCount() >= 20);
         const { member } = await insertDueTask();
         await enqueueDueReminders(server);
         await waitUntil(async () => (await getEmailLog(member)).status === 'sent');
-        await waitUntil(() => listPushes(testServer, pushToken).length === 1);
+        await waitUntil(() => listPushes(testServer, pushToken).length === 40);
         assert.deepEqual(await getEmailLog(blockedMember), { status: 'pending', attempt_count: 0, sent_at: null });
     } finally {
         blockController.abort();
@@ -206,4 +210,23 @@ test('a refused address and a blocked send delay no other recipient or channel',
     }
     assert.equal((await getEmailLog(blockedMember)).status, 'sent');
     assert.deepEqual(await getEmailLog(refusedMember), { status: 'pending', attempt_count: 1, sent_at: null });
+});
+
+test("a member's first reminder is dequeued before another member's backlog", async () => {
+    const backlogMember = await insertRecipient(testServer);
+    const backlogTask = { creator_id: backlogMember.id, due_at: buildRelativeTimestamp(testServer, -2 * HOUR_MS) };
+    await insertTasks(testServer, Array(3).fill(backlogTask));
+    await enqueueDueReminders(server);
+    const { member } = await insertDueTask();
+    await enqueueDueReminders(server);
+
+    const boss = createBoss(pool);
+    const jobs = await boss.fetch(REMINDER_QUEUES_BY_CHANNEL.email, { batchSize: 2 });
+    await boss.complete(
+        REMINDER_QUEUES_BY_CHANNEL.email,
+        jobs.map(({ id }) => id),
+    );
+    const logIds = jobs.map(({ data }) => data.reminder_log_id);
+    const { rows } = await pool.query('SELECT member_id FROM reminder_logs WHERE id = ANY($1)', [logIds]);
+    assert.deepEqual(rows.map(({ member_id }) => member_id).sort(), [backlogMember.id, member.id].sort());
 });
