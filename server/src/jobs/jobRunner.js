@@ -1,4 +1,3 @@
-import { isDatabaseUnavailable } from '../database/availability.js';
 import { runDeliveryWorkers } from './deliveryWorkers.js';
 import { createBoss, startBoss } from './jobQueue.js';
 import { SCHEDULED_JOBS } from './scheduledJobs.js';
@@ -19,27 +18,38 @@ async function scheduleJob(server, boss, { name, cron, run }) {
     });
 }
 
+/**
+ * pg-boss 10 does not await the statement that stores the result of a job of `work`, which its cron also uses, so that
+ * statement's failure is an unhandled rejection. Returns a database client whose errors, and no others, are logged in
+ * that case instead of ending the process. The listener is permanent: such a statement can outlast `boss.stop`.
+ */
+function createSchedulerClient({ pool, log }) {
+    const statementErrors = new WeakSet();
+    process.on('unhandledRejection', (error) => {
+        if (!statementErrors.has(error)) {
+            throw error;
+        }
+        log.error({ err: error }, 'Job result was not stored');
+    });
+    return {
+        query: (text, values) =>
+            pool.query(text, values).catch((error) => {
+                statementErrors.add(error);
+                throw error;
+            }),
+    };
+}
+
 /** Fastify plugin that runs deliveries and `scheduledJobs` from when the server is ready until it closes. */
 export async function jobRunner(server, { scheduledJobs = SCHEDULED_JOBS }) {
     const isScheduling = scheduledJobs.length > 0;
-    const boss = createBoss(server.pool, { ...BOSS_OPTIONS, schedule: isScheduling });
+    const client = isScheduling ? createSchedulerClient(server) : server.pool;
+    const boss = createBoss(client, { ...BOSS_OPTIONS, schedule: isScheduling });
     boss.on('error', (error) => server.log.error({ err: error }, 'pg-boss operation failed'));
     const abortController = new AbortController();
     let workersStopped;
 
-    // pg-boss 10 does not await the statement that completes or fails a job of `work`, which its cron also uses. A
-    // database outage at that moment is an unhandled rejection, and would end the process.
-    function handleUnhandledRejection(error) {
-        if (!isDatabaseUnavailable(error)) {
-            throw error;
-        }
-        server.log.error({ err: error }, 'Job result was not stored');
-    }
-
     server.addHook('onReady', async () => {
-        if (isScheduling) {
-            process.on('unhandledRejection', handleUnhandledRejection);
-        }
         // The "short" policy keeps at most one occurrence waiting.
         const queues = scheduledJobs.map(({ name }) => ({ name, policy: 'short' }));
         await startBoss(server.pool, boss, queues);
@@ -52,6 +62,6 @@ export async function jobRunner(server, { scheduledJobs = SCHEDULED_JOBS }) {
     server.addHook('onClose', async () => {
         abortController.abort();
         await workersStopped;
-        await boss.stop().finally(() => process.off('unhandledRejection', handleUnhandledRejection));
+        await boss.stop();
     });
 }

@@ -106,21 +106,29 @@ test('a server that is killed between its scheduled scan and the send loses no r
     await assertEachReminderSentOnce(smtp, member);
 });
 
-test('a server that loses its database during a scan stays up, and its next scan sends the reminders', async (context) => {
+test('a database outage during a scan loses no reminder and, unlike other rejections, ends no server', async (context) => {
     const { smtp, env, startInstance } = await createDeployment(context);
     const proxy = await startDatabaseProxy(env.DATABASE_URL);
-    const instance = await startInstance({ DATABASE_URL: proxy.databaseUrl });
+    // SIGUSR2 causes an unhandled rejection with a system error that does not come from pg-boss.
+    const faultModule = `process.on('SIGUSR2', async () => (await import('node:fs/promises')).readFile('missing-file'))`;
+    const instance = await startInstance({
+        DATABASE_URL: proxy.databaseUrl,
+        NODE_OPTIONS: `--import=data:text/javascript,${encodeURIComponent(faultModule)}`,
+    });
     context.after(() => proxy.stop());
     const lock = await lockTable(env.DATABASE_URL, 'reminder_logs');
     const member = await insertDueTasks();
     await boss.send('reminder-scan');
     await lock.waitForBlockedStatement();
     proxy.stop();
-    await waitUntil(() => instance.output.includes('Scheduled job failed'));
+    await waitUntil(() => instance.output.includes('Job result was not stored'));
     await lock.release();
     assert.equal((await instance.request(null, 'GET', '/health')).status, 503);
 
     await proxy.restart();
     await boss.send('reminder-scan');
     await assertEachReminderSentOnce(smtp, member);
+
+    instance.child.kill('SIGUSR2');
+    await waitUntil(() => instance.child.exitCode === 1 && instance.output.includes('missing-file'));
 });
