@@ -28,14 +28,19 @@ export function parseMeetingLocation({ location, notes }, phoneRegion) {
     };
 }
 
-/** Returns the location that the meeting moved from, or null once it has ended or if only the spelling changed. */
-export function findPreviousLocation(meeting, phoneRegion, now) {
-    if (!meeting.previous_location || !isMeetingUpcoming(meeting, now)) {
+/** A new spelling is no move, and neither is a change to the link, number or passcode beside the same room. */
+export function hasLocationMoved(previousLocation, location) {
+    const previous = parseLocation(previousLocation, null);
+    const current = parseLocation(location, null);
+    return (previous.conflictKey ?? previous.suggestionKey) !== (current.conflictKey ?? current.suggestionKey);
+}
+
+/** Returns the location that the meeting moved from, or null once it has ended. */
+export function findPreviousLocation(meeting, now) {
+    const { previous_location: previousLocation, location } = meeting;
+    if (!previousLocation || !isMeetingUpcoming(meeting, now) || !hasLocationMoved(previousLocation, location)) {
         return null;
     }
-    const previous = parseLocation(meeting.previous_location, phoneRegion);
-    const current = parseLocation(meeting.location, phoneRegion);
-    // A room that only gained a link or a number has not moved.
-    const keepsRoom = previous.kind === 'physical' && previous.conflictKey === current.conflictKey;
-    return keepsRoom || previous.suggestionKey === current.suggestionKey ? null : previous.displayText;
+    const { physicalText, displayText } = parseLocation(previousLocation, null);
+    return physicalText ?? displayText;
 }

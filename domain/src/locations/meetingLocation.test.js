@@ -24,7 +24,7 @@ test('findPreviousLocation reports a move until the meeting ends', () => {
         previous_location: 'Room 4',
     };
     function findAt(now, changes) {
-        return findPreviousLocation({ ...meeting, ...changes }, null, new Date(now));
+        return findPreviousLocation({ ...meeting, ...changes }, new Date(now));
     }
     assert.equal(findAt('2027-01-08T10:59:59.999Z'), 'Room 4');
     assert.equal(findAt('2027-01-08T11:00:00.000Z'), null);
@@ -32,6 +32,9 @@ test('findPreviousLocation reports a move until the meeting ends', () => {
     assert.equal(findAt('2027-01-08T09:00:00.000Z', { state: 'cancelled' }), null);
     assert.equal(findAt('2027-01-08T09:00:00.000Z', { location: 'room 4' }), null);
     assert.equal(findAt('2027-01-08T09:00:00.000Z', { location: 'Room 4 / meet.example.com/a' }), null);
+    assert.equal(findAt('2027-01-08T09:00:00.000Z', { previous_location: 'Room 7 / meet.example.com/a' }), null);
+    assert.equal(findAt('2027-01-08T09:00:00.000Z', { previous_location: 'Room 4, PIN 1234' }), 'Room 4');
+    assert.equal(findAt('2027-01-08T09:00:00.000Z', { previous_location: 'example.com/a' }), 'example.com');
 });
 
 test('a link from the notes is copied and shared with the location', () => {

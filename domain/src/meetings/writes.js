@@ -1,3 +1,4 @@
+import { hasLocationMoved } from '../locations/meetingLocation.js';
 import { computeNextUpdatedAt } from '../updatedAt.js';
 import { collectFieldErrors } from '../validation/fieldErrors.js';
 import { isMeetingFinal, listAttendeeIds } from './rules.js';
@@ -48,6 +49,13 @@ export function computeMeetingChanges(meeting, patch) {
     return Object.fromEntries(changedFields.map((field) => [field, { from: oldValues[field], to: newValues[field] }]));
 }
 
+/** Correcting the spelling of the new room or adding a link to it keeps the record of the move. */
+function selectPreviousLocation(meeting, patch) {
+    return hasLocationMoved(meeting.location, patch.location)
+        ? meeting.location
+        : (meeting.previous_location ?? meeting.location);
+}
+
 /** Returns the edited meeting, or `meeting` itself when `patch` changes nothing. */
 export function applyMeetingPatch(meeting, patch, now) {
     const { attendee_ids: attendeeChange, ...changes } = computeMeetingChanges(meeting, patch);
@@ -59,7 +67,7 @@ export function applyMeetingPatch(meeting, patch, now) {
     return {
         ...meeting,
         ...Object.fromEntries(entries),
-        previous_location: changes.location ? meeting.location : meeting.previous_location,
+        previous_location: changes.location ? selectPreviousLocation(meeting, patch) : meeting.previous_location,
         previous_start_at: changes.start_at ? meeting.start_at : meeting.previous_start_at,
         attendees: buildAttendees(attendeeIds, changes.start_at ? [] : meeting.attendees),
         updated_at: computeNextUpdatedAt(meeting.updated_at, now),

@@ -127,7 +127,8 @@ test('a changed location sets previous_location, which other edits keep', async 
     const steps = [
         [{ location: 'Room 7' }, ['Room 7', 'Room 4']],
         [{ location: ' Room 7 ', title: 'Renamed' }, ['Room 7', 'Room 4']],
-        [{ location: '' }, [null, 'Room 7']],
+        [{ location: 'room 7 / example.com/a' }, ['room 7 / example.com/a', 'Room 4']],
+        [{ location: '' }, [null, 'room 7 / example.com/a']],
         [{ location: 'Room 8' }, ['Room 8', null]],
     ];
     for (const [fields, expectedLocations] of steps) {
@@ -135,7 +136,7 @@ test('a changed location sets previous_location, which other edits keep', async 
         assert.deepEqual([meeting.location, meeting.previous_location], expectedLocations);
     }
     assert.equal(meeting.attendees[0].response, 'accepted');
-    assert.equal(meeting.updated_at, '2030-03-04T00:00:00.004Z');
+    assert.equal(meeting.updated_at, '2030-03-04T00:00:00.005Z');
 });
 
 test('an attendee must be active only when added, and loses access when removed', async () => {
