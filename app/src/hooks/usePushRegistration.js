@@ -5,6 +5,7 @@ import { useServerQuery } from './useServerQuery.js';
 import { useSession } from './useSession.js';
 
 const DEVICE_PLATFORM = Platform.OS === 'ios' ? 'ios' : 'android';
+const RETRY_INTERVAL_MS = 30_000;
 
 /**
  * Returns `{ status, device }`, read again on every refresh, such as a return from the system settings. `status` is
@@ -29,7 +30,8 @@ export function usePushRegistration() {
         load: loadRegistration,
         isPersisted: false,
         subscribed: true,
-        refetchInterval: false,
+        // A token request also fails while APNs or FCM is unreachable.
+        refetchInterval: ({ state }) => state.data?.status === 'unavailable' && RETRY_INTERVAL_MS,
     });
     return data ?? { status: 'loading' };
 }

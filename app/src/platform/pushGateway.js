@@ -2,6 +2,8 @@ import { ANDROID_CHANNEL_ID, PERMISSION_DENIED } from '@crewdue/domain/notificat
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
 
+const TOKEN_TIMEOUT_MS = 5000;
+
 let hasRequestedPermission = false;
 
 // Prompts once per launch: on Android the prompt itself causes a foreground event, which registers again.
@@ -11,6 +13,18 @@ function readPermission() {
     }
     hasRequestedPermission = true;
     return Notifications.requestPermissionsAsync();
+}
+
+// iOS neither resolves nor rejects while APNs is unreachable, and a refresh of the app waits for the registration.
+function requestToken() {
+    let timeoutId;
+    const timeout = new Promise((resolve, reject) => {
+        timeoutId = setTimeout(
+            () => reject(new Error(`No push token within ${TOKEN_TIMEOUT_MS} ms`)),
+            TOKEN_TIMEOUT_MS,
+        );
+    });
+    return Promise.race([Notifications.getDevicePushTokenAsync(), timeout]).finally(() => clearTimeout(timeoutId));
 }
 
 /**
@@ -29,7 +43,7 @@ async function registerDevice(memberId, platform) {
     if (status !== 'granted') {
         return PERMISSION_DENIED;
     }
-    const { data: token } = await Notifications.getDevicePushTokenAsync();
+    const { data: token } = await requestToken();
     return token;
 }
 

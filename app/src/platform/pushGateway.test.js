@@ -49,6 +49,17 @@ test('registerDevice rejects, and does not report a denial, in a build that cann
     await expect(pushGateway.registerDevice('member', 'android')).rejects.toThrow('FirebaseApp');
 });
 
+test('registerDevice rejects when the phone does not answer the token request', async () => {
+    jest.useFakeTimers();
+    Notifications.getDevicePushTokenAsync.mockReturnValue(new Promise(() => {}));
+    const rejection = expect(pushGateway.registerDevice('member', 'ios')).rejects.toThrow(
+        'No push token within 5000 ms',
+    );
+    await jest.advanceTimersByTimeAsync(5000);
+    jest.useRealTimers();
+    await rejection;
+});
+
 test('onReceive distinguishes a foreground push from a tap, and unsubscribes from both', () => {
     const handler = jest.fn();
     const unsubscribe = pushGateway.onReceive(handler);
