@@ -47,15 +47,24 @@ const STATE_CHANGE_VERBS = {
 };
 const REOPENING_VERBS = { done: 'reopened it', cancelled: 'restored it' };
 
+function describeStateChange({ from_state: fromState, to_state: toState }) {
+    const [fromChip, toChip] = [TASK_STATE_CHIPS[fromState], TASK_STATE_CHIPS[toState]];
+    // In an event imported by SQL, either state can be null or any text.
+    if (!fromChip || !toChip) {
+        return { icon: 'edit-2', tone: 'info', action: 'changed the state', lines: toChip ? [toChip.label] : [] };
+    }
+    return {
+        icon: TASK_STATE_ICONS[toState],
+        tone: toChip.tone,
+        action: REOPENING_VERBS[fromState] ?? STATE_CHANGE_VERBS[toState],
+        lines: [`${fromChip.label} → ${toChip.label}`],
+    };
+}
+
 const EVENT_DESCRIBERS = {
     created: () => ({ icon: 'plus', tone: 'info', action: 'created the task', lines: [] }),
     comment: ({ text }) => ({ icon: 'message-circle', tone: 'info', action: 'commented', lines: [text] }),
-    state_changed: ({ from_state: fromState, to_state: toState }) => ({
-        icon: TASK_STATE_ICONS[toState],
-        tone: TASK_STATE_CHIPS[toState].tone,
-        action: REOPENING_VERBS[fromState] ?? STATE_CHANGE_VERBS[toState],
-        lines: [`${TASK_STATE_CHIPS[fromState].label} → ${TASK_STATE_CHIPS[toState].label}`],
-    }),
+    state_changed: describeStateChange,
     // An event imported by SQL has no `changes`.
     edited: ({ changes }, context) => ({
         icon: 'edit-2',

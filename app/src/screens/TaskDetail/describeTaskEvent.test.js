@@ -34,3 +34,11 @@ test('describeTaskEvent calls leaving done a reopening', () => {
     const event = { kind: 'state_changed', from_state: 'done', to_state: 'in_progress' };
     expect(describeTaskEvent(event, CONTEXT)).toMatchObject({ action: 'reopened it', lines: ['Done → In progress'] });
 });
+
+test.each([
+    [null, 'done', ['Done']],
+    ['todo', 'blocked', []],
+])('describeTaskEvent accepts an imported state change from %s to %s', (fromState, toState, expectedLines) => {
+    const event = { kind: 'state_changed', from_state: fromState, to_state: toState };
+    expect(describeTaskEvent(event, CONTEXT)).toMatchObject({ action: 'changed the state', lines: expectedLines });
+});
