@@ -1,4 +1,5 @@
 import { canEditProject } from '@crewdue/domain/projects/rules';
+import { useDeferredValue } from 'react';
 import { ChipRow } from '../../components/Chip.jsx';
 import { HeaderPill } from '../../components/HeaderPill.jsx';
 import { QueryFallback } from '../../components/QueryFallback.jsx';
@@ -21,7 +22,10 @@ import { useProgressView } from './useProgressView.js';
 export function ProgressScreen({ route }) {
     const view = useProgressView(route.params);
     const { data: progress, status, error, fetchedAt } = useProgress(view.filter);
-    const breakdown = useBreakdown(progress, view);
+    // The chart and the rows usually start off screen, so the first frame is painted without them.
+    const isFirstFrame = useDeferredValue(false, true);
+    const deferredProgress = isFirstFrame ? undefined : progress;
+    const breakdown = useBreakdown(deferredProgress, view);
     const refreshAll = useRefreshAll();
 
     function copySummary() {
@@ -39,7 +43,7 @@ export function ProgressScreen({ route }) {
             title={view.title}
             actions={view.project && canEditProject(view.viewer) && <ProjectActions project={view.project} />}
         >
-            <BreakdownList breakdown={breakdown} progress={progress} header={header} onRefresh={refreshAll}>
+            <BreakdownList breakdown={breakdown} progress={deferredProgress} header={header} onRefresh={refreshAll}>
                 <QueryFallback status={status} onRetry={refreshAll} skeleton={<ProgressSkeleton />}>
                     <OverviewCard
                         progress={progress}
@@ -48,7 +52,7 @@ export function ProgressScreen({ route }) {
                         hasRefreshFailed={Boolean(error)}
                     />
                     <OverdueCard progress={progress} filter={view.filter} />
-                    <PaceCard progress={progress} view={view} />
+                    {deferredProgress && <PaceCard progress={deferredProgress} view={view} />}
                 </QueryFallback>
             </BreakdownList>
         </Screen>
