@@ -3,14 +3,13 @@ import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { buildMeetingBody, buildTimeRange, insertMeeting } from '../support/meetingFixtures.js';
 import { buildTaskBody, createTask } from '../support/taskFixtures.js';
+import { waitUntil } from '../support/waitUntil.js';
+import { failStorage } from './support/memoryStorage.js';
 import { listToastMessages, signInMember, startScenario } from './support/scenario.js';
+import { createTestDevice } from './support/testDevice.js';
 
-function failStorage(failingMethodName, keySuffix = '') {
-    return (methodName, key) => {
-        if (methodName === failingMethodName && key.includes(keySuffix)) {
-            throw new Error('database or disk is full');
-        }
-    };
+function listComments({ events }) {
+    return events.flatMap(({ text }) => text ?? []);
 }
 
 test('every kind of write shows at once as pending, survives a restart and is then applied', async (context) => {
@@ -77,12 +76,7 @@ test('the queue takes 100 writes and refuses the 101st, also when all arrive at 
     );
 
     await device.replayQueue();
-    assert.deepEqual(
-        readServerTask()
-            .events.slice(1)
-            .map(({ text }) => text),
-        texts.slice(0, 100),
-    );
+    assert.deepEqual(listComments(readServerTask()), texts.slice(0, 100));
 });
 
 test('an invalid write and an edit without changes are not queued', async (context) => {
@@ -103,6 +97,21 @@ test('a write that cannot be stored is refused, and neither shown nor sent', asy
     await assert.rejects(device.actions.enqueueTaskStateChange(task, 'done'), { code: 'storage_failed' });
     await device.replayQueue();
     assert.deepEqual([device.readTask(task.id).state, readServerTask().state], ['todo', 'todo']);
+});
+
+test('a refused write that storage reads back all the same, as on iOS, is not applied beside its retry', async (context) => {
+    const { task, device, readServerTask } = await startScenario(context);
+    const { entries } = device;
+    const setEntry = context.mock.method(entries, 'set', (key, text) => {
+        Map.prototype.set.call(entries, key, text);
+        throw new Error('Failed to write value.');
+    });
+    await assert.rejects(device.actions.enqueueTaskComment(task, 'On it'), { code: 'storage_failed' });
+
+    setEntry.mock.restore();
+    await device.actions.enqueueTaskComment(task, 'On it');
+    await device.replayQueue();
+    assert.deepEqual(listComments(readServerTask()), ['On it']);
 });
 
 test('a cache that cannot be stored or read costs no write', async (context) => {
@@ -135,17 +144,51 @@ test('a queue that could not be read at start is not overwritten by the next wri
     );
 });
 
-test('a queue of an unknown version is set aside and reported', async (context) => {
-    const { member, task, device, readServerTask } = await startScenario(context);
-    const queueText = '{"version":2,"writes":[],"rejectedWrites":[],"versionLinks":[]}';
-    device.entries.set(`crewdue/${member.id}/queue`, queueText);
+test('a queue that could not be read at start is reported, and sent at the next refresh', async (context) => {
+    const { task, device, readServerTask } = await startScenario(context);
+    device.setNetwork(false);
+    await device.actions.enqueueTaskStateChange(task, 'done');
+    device.beforeStorageOperation = failStorage('getItem', '/queue');
+    await device.restart();
+    assert.deepEqual(listToastMessages(), ['Changes that were waiting on this phone could not be read']);
+
+    device.beforeStorageOperation = () => {};
+    device.setNetwork(true);
+    await waitUntil(() => readServerTask().state === 'done');
+});
+
+test('two app instances on one storage, such as browser tabs, keep each other’s writes', async (context) => {
+    const { server, task, device, readServerTask } = await startScenario(context);
+    const otherTab = Object.assign(createTestDevice({ adapter: server.axiosAdapter }), { entries: device.entries });
+    context.after(otherTab.kill);
+    await otherTab.restart();
+    const tabs = [device, otherTab];
+    tabs.forEach((tab) => tab.setNetwork(false));
+    const texts = ['First', 'Second', 'Third', 'Fourth'];
+    for (const [index, text] of texts.entries()) {
+        await tabs[index % 2].actions.enqueueTaskComment(task, text);
+    }
 
     await device.restart();
+    await Promise.all(tabs.map((tab) => tab.replayQueue()));
+    assert.deepEqual([listComments(readServerTask()), listToastMessages()], [texts, []]);
+});
+
+test('each truncated queue or queue of an unknown version is set aside and reported', async (context) => {
+    const { member, task, device, readServerTask } = await startScenario(context);
+    const queueTexts = ['{"version":2,"writes":[],"rejectedWrites":[],"versionLinks":[]}', '{"version":1,"wri'];
+    for (const queueText of queueTexts) {
+        device.entries.set(`crewdue/${member.id}/queue`, queueText);
+        await device.restart();
+    }
     await device.actions.enqueueTaskStateChange(task, 'done');
     await device.replayQueue();
 
     assert.deepEqual(listToastMessages(), ['Changes that were waiting on this phone could not be read']);
-    assert.equal(device.entries.get(`crewdue/${member.id}/unreadableQueue`), queueText);
+    assert.deepEqual(
+        [...device.entries].flatMap(([key, text]) => (key.includes('/unreadableQueue/') ? text : [])),
+        queueTexts,
+    );
     assert.equal(readServerTask().state, 'done');
 });
 
@@ -163,7 +206,7 @@ test('a version 1 queue opens whole and is applied', async (context) => {
     device.entries.set(`crewdue/${member.id}/queue`, queueText);
 
     await device.restart();
-    const { lastFailure, ...restoredQueue } = device.queue;
+    const { isLoaded, lastFailure, ...restoredQueue } = device.queue;
     assert.deepEqual(restoredQueue, { writes, rejectedWrites, versionLinks });
     assert.equal(device.readList('task')[0].project_name, 'Riverside');
 

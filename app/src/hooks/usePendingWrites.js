@@ -1,9 +1,11 @@
 import { useStore } from 'zustand';
 import { useMemberScope } from './useDataLayer.js';
 
-/** Counts the changes that exist only on this phone: waiting writes, and rejected ones that hold typed text. */
+/** Counts the waiting writes and the rejected ones that hold typed text. Returns null if storage could not be read. */
 export function usePendingWriteCount() {
-    return useStore(useMemberScope().queueStore, (queue) => queue.writes.length + queue.rejectedWrites.length);
+    return useStore(useMemberScope().queueStore, (queue) =>
+        queue.isLoaded ? queue.writes.length + queue.rejectedWrites.length : null,
+    );
 }
 
 /** Returns the waiting `writes` in order, and the `rejectedWrites` whose typed text can still be recovered. */

@@ -19,7 +19,7 @@ export async function openMemberScope({ memberId, getMember, apiClient, storage,
     const queryClient = new QueryClient({ defaultOptions: { queries: DEFAULT_QUERY_OPTIONS } });
     const [cachePersister, writeQueue, settingsStore] = await Promise.all([
         startCachePersister(queryClient, memberStorage),
-        openWriteQueue(memberStorage),
+        openWriteQueue(memberStorage, generateUuid),
         restoreSettingsStore(memberStorage),
     ]);
     const { flushCache } = cachePersister;
@@ -32,7 +32,7 @@ export async function openMemberScope({ memberId, getMember, apiClient, storage,
         flushCache,
         editAgain,
     });
-    const replayer = createReplayer({ apiClient, queueStore: writeQueue.store, outcomeHandlers });
+    const replayer = createReplayer({ apiClient, writeQueue, outcomeHandlers });
 
     async function discardQueuedWrite(write) {
         await writeQueue.commitChange((queue) => discardWrite(queue, write));

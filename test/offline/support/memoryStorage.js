@@ -21,3 +21,12 @@ export function createMemoryStorage(entries, beforeOperation) {
         ]),
     );
 }
+
+/** Returns a `beforeOperation` that fails `failingMethodName` for the keys that contain `keySubstring`. */
+export function failStorage(failingMethodName, keySubstring = '') {
+    return (methodName, key) => {
+        if (methodName === failingMethodName && key.includes(keySubstring)) {
+            throw new Error('database or disk is full');
+        }
+    };
+}

@@ -7,6 +7,9 @@ import { useSession } from '../../hooks/useSession.js';
 import { formatQuantity } from '../../utils/textFormats.js';
 
 function describeSignOutRisk(pendingWriteCount, isOnline) {
+    if (pendingWriteCount === null) {
+        return 'Changes that were waiting on this phone could not be read, and will be lost if you sign out now.';
+    }
     if (pendingWriteCount > 0) {
         return `You have ${formatQuantity(pendingWriteCount, 'change')} waiting to sync, which will be lost if you sign out now.`;
     }

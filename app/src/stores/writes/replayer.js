@@ -6,7 +6,8 @@ const MAX_BACKOFF_MS = 30_000;
 const MAX_RETRY_AFTER_MS = 60 * 60 * 1000;
 
 /** Sends the queued writes in order, one at a time. A write that fails without being rejected is retried for ever. */
-export function createReplayer({ apiClient, queueStore, outcomeHandlers }) {
+export function createReplayer({ apiClient, writeQueue, outcomeHandlers }) {
+    const queueStore = writeQueue.store;
     const runSerially = createSerialExecutor();
     let isStopped = false;
     let failureCount = 0;
@@ -69,6 +70,7 @@ export function createReplayer({ apiClient, queueStore, outcomeHandlers }) {
     /** Resolves to the queue's `lastFailure`, which is null once a write has been answered. */
     async function retryNow() {
         cancelRetry();
+        await writeQueue.reloadQueue();
         await startReplay();
         return queueStore.getState().lastFailure;
     }

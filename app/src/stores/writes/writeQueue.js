@@ -7,33 +7,51 @@ import { EMPTY_QUEUE, parseQueue, serialiseQueue } from './queueFormat.js';
 import { MAX_QUEUE_LENGTH, appendWrite } from './queueTransitions.js';
 
 const QUEUE_KEY = 'queue';
-const UNREADABLE_QUEUE_KEY = 'unreadableQueue';
+const UNREADABLE_QUEUE_KEY_PREFIX = 'unreadableQueue/';
 
 // Android writes a larger AsyncStorage entry than the 2 MB that it can read back.
 const MAX_QUEUE_BYTES = 1_500_000;
 
+function reportUnreadableQueue() {
+    enqueueToast({ message: 'Changes that were waiting on this phone could not be read' });
+}
+
 /**
- * Opens the member's persisted write queue. Its `store` holds the queue's fields and `lastFailure`, which is
- * `{ writeId, code }` for the latest attempt that will be retried.
+ * Opens the member's persisted write queue. Its `store` holds the queue's fields, `isLoaded`, which is false until
+ * storage could be read, and `lastFailure`, which is `{ writeId, code }` for the latest attempt that will be retried.
  */
-export async function openWriteQueue(memberStorage) {
-    const store = createStore(() => ({ ...EMPTY_QUEUE, lastFailure: null }));
+export async function openWriteQueue(memberStorage, generateUuid) {
+    const store = createStore(() => ({ ...EMPTY_QUEUE, isLoaded: false, lastFailure: null }));
     const runSerially = createSerialExecutor();
-    let isRestored = false;
+    let storedText = null;
+    let hasPersistFailed = false;
     let isClosed = false;
 
-    /** Runs before every change until it succeeds, so that a failed read never leads to overwriting the queue. */
-    async function restoreQueue() {
-        const text = isRestored ? null : await memberStorage.getItem(QUEUE_KEY);
-        const queue = text === null ? {} : parseQueue(text);
-        if (queue) {
-            store.setState(queue);
-        } else {
-            await memberStorage.setItem(UNREADABLE_QUEUE_KEY, text);
+    /** Runs before every change, so that stored writes that `store` lacks are never overwritten. */
+    async function loadQueue() {
+        // After a failed setItem the entry is out of date or, on iOS, reads back as the value that was refused.
+        const text = hasPersistFailed ? null : await memberStorage.getItem(QUEUE_KEY);
+        const queue = text === null || text === storedText ? {} : parseQueue(text);
+        if (!queue) {
+            await memberStorage.setItem(`${UNREADABLE_QUEUE_KEY_PREFIX}${generateUuid()}`, text);
             await memberStorage.removeItem(QUEUE_KEY);
-            enqueueToast({ message: 'Changes that were waiting on this phone could not be read' });
+            reportUnreadableQueue();
         }
-        isRestored = true;
+        storedText = text;
+        store.setState({ ...queue, isLoaded: true });
+    }
+
+    async function tryLoadQueue() {
+        if (!isClosed) {
+            await loadQueue().catch(ignoreError);
+        }
+    }
+
+    async function persistQueue(queue) {
+        storedText = serialiseQueue(queue);
+        hasPersistFailed = true;
+        await memberStorage.setItem(QUEUE_KEY, storedText);
+        hasPersistFailed = false;
     }
 
     function publishQueue({ writes, rejectedWrites, versionLinks }) {
@@ -50,9 +68,9 @@ export async function openWriteQueue(memberStorage) {
             if (isClosed) {
                 throw new RequestError('unauthenticated', 'The write queue is closed');
             }
-            await restoreQueue().catch(throwStorageError);
+            await loadQueue().catch(throwStorageError);
             const queue = computeNextQueue(store.getState());
-            await memberStorage.setItem(QUEUE_KEY, serialiseQueue(queue)).catch(throwStorageError);
+            await persistQueue(queue).catch(throwStorageError);
             publishQueue(queue);
         });
     }
@@ -73,10 +91,11 @@ export async function openWriteQueue(memberStorage) {
      */
     function settleWrite(computeNextQueue, beforePersist) {
         return runSerially(async () => {
+            await tryLoadQueue();
             if (!isClosed) {
                 publishQueue(computeNextQueue(store.getState()));
                 await beforePersist();
-                await memberStorage.setItem(QUEUE_KEY, serialiseQueue(store.getState())).catch(ignoreError);
+                await persistQueue(store.getState()).catch(ignoreError);
             }
         });
     }
@@ -87,11 +106,12 @@ export async function openWriteQueue(memberStorage) {
         return runSerially(ignoreError);
     }
 
-    await restoreQueue().catch(ignoreError);
+    await loadQueue().catch(reportUnreadableQueue);
 
     return {
         store,
         enqueueWrite: (write) => commitChange((queue) => appendWithinLimits(queue, write)),
+        reloadQueue: () => runSerially(tryLoadQueue),
         commitChange,
         settleWrite,
         close,
