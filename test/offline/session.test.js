@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { selectCalendarDay, useCalendarStore } from '@crewdue/app/src/stores/calendarStore.js';
 import { waitUntil } from '../support/waitUntil.js';
+import { failStorage } from './support/memoryStorage.js';
 import { buildRefusal, holdNextResponse, listToastMessages, signInMember, startScenario } from './support/scenario.js';
 import { CREDENTIALS_KEY } from './support/testDevice.js';
 
@@ -64,8 +66,10 @@ test('signing out offline clears everything, and ends the server session once a 
     device.setNetwork(false);
     await device.actions.enqueueTaskStateChange(task, 'done');
     await device.scope.settingsStore.setState({ progressFilter: { scope: 'created' } });
+    selectCalendarDay(new Date('2030-03-04T00:00:00Z'));
 
     await device.dataLayer.signOut();
+    assert.equal(useCalendarStore.getState().selectedDay, null);
     await device.restart();
     assert.deepEqual([device.session.status, [...device.entries.keys()]], ['signedOut', [CREDENTIALS_KEY]]);
     assert.equal(server.database.sessions.has(token), true);
@@ -73,6 +77,15 @@ test('signing out offline clears everything, and ends the server session once a 
     device.setNetwork(true);
     await waitUntil(() => device.entries.size === 0);
     assert.deepEqual([server.database.sessions.has(token), readServerTask().state], [false, 'todo']);
+});
+
+test('a member who signs out while storage is full is still signed out after a restart', async (context) => {
+    const { device } = await startScenario(context);
+    device.setNetwork(false);
+    device.beforeStorageOperation = failStorage('setItem');
+    await device.dataLayer.signOut();
+    await device.restart();
+    assert.deepEqual([device.session.status, device.entries.size], ['signedOut', 0]);
 });
 
 const LATE_REQUESTS = {

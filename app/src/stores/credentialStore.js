@@ -10,9 +10,14 @@ export function createCredentialStore(tokenStorage) {
     const runSerially = createSerialExecutor();
     let credentials = { version: FORMAT_VERSION, session: null, signedOutTokens: [] };
 
-    function persistCredentials() {
-        const isEmpty = credentials.session === null && credentials.signedOutTokens.length === 0;
-        return isEmpty ? tokenStorage.deleteToken() : tokenStorage.writeToken(JSON.stringify(credentials));
+    async function persistCredentials() {
+        // Deleting first means that a failed write cannot leave an ended session for the next start to restore.
+        if (credentials.session === null) {
+            await tokenStorage.deleteToken();
+        }
+        if (credentials.session !== null || credentials.signedOutTokens.length > 0) {
+            await tokenStorage.writeToken(JSON.stringify(credentials));
+        }
     }
 
     return {

@@ -4,6 +4,7 @@ import { checkHealth, createSessionToken, readProfile, revokeSessionToken } from
 import { createApiClient } from '../api/apiClient.js';
 import { RequestError } from '../api/RequestError.js';
 import { describeError } from '../utils/errorMessages.js';
+import { selectCalendarDay } from './calendarStore.js';
 import { createConnection } from './connection.js';
 import { createCredentialStore } from './credentialStore.js';
 import { openMemberScope } from './memberScope.js';
@@ -50,6 +51,7 @@ export function createDataLayer({ httpConfig, tokenStorage, networkMonitor, stor
         const closing = memberScope.close();
         sessionStore.setState(SIGNED_OUT_STATE);
         dismissAllToasts();
+        selectCalendarDay(null);
         await updateCredentials({ ...credentialChanges, session: null }).catch(ignoreError);
         await closing;
         await removeData(memberScope).catch(ignoreError);
