@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useCloseScreen } from '../hooks/useCloseScreen.js';
 import { enqueueToast } from '../stores/toastStore.js';
 import { describeError } from '../utils/errorMessages.js';
 import { ConfirmDialog } from './ConfirmDialog.jsx';
@@ -7,14 +7,14 @@ import { IconButton } from './IconButton.jsx';
 
 /** The Edit and Delete buttons of a detail screen's header. Delete asks first, awaits `onDelete`, then goes back. */
 export function ItemEditActions({ noun, itemTitle, onEdit, onDelete }) {
-    const navigation = useNavigation();
+    const closeScreen = useCloseScreen();
     const [isConfirming, setIsConfirming] = useState(false);
 
     async function confirmDeletion() {
         setIsConfirming(false);
         try {
             await onDelete();
-            navigation.goBack();
+            closeScreen();
         } catch (error) {
             enqueueToast({ message: describeError(error) });
         }

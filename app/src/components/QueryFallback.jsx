@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useCloseScreen } from '../hooks/useCloseScreen.js';
 import { EmptyListMessage } from './EmptyListMessage.jsx';
 import { ListSkeleton } from './Skeleton.jsx';
 
@@ -19,7 +19,7 @@ const FAILURE_MESSAGES = {
 
 /** Renders the state of a read hook that has nothing to show; `children` is the empty state of a ready query. */
 export function QueryFallback({ status, onRetry, skeleton = <ListSkeleton />, children = null }) {
-    const navigation = useNavigation();
+    const closeScreen = useCloseScreen();
     if (status === 'ready') {
         return children;
     }
@@ -34,7 +34,7 @@ export function QueryFallback({ status, onRetry, skeleton = <ListSkeleton />, ch
                 title="This item was removed"
                 message="It was deleted, or is no longer shared with you."
                 actionLabel="Go back"
-                onAction={navigation.goBack}
+                onAction={closeScreen}
             />
         );
     }

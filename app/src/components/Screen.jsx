@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, SPACING } from '../constants/layout.js';
 import { useIsTabScreen } from '../hooks/useBottomInset.js';
+import { useCloseScreen } from '../hooks/useCloseScreen.js';
 import { createStylesHook } from '../hooks/useTheme.js';
 import { AccountActions } from './AccountActions.jsx';
 import { ConnectionBanner } from './ConnectionBanner.jsx';
@@ -26,7 +26,7 @@ export function ScreenContainer({ children }) {
  */
 export function Screen({ title, actions, footer, children }) {
     const styles = useStyles();
-    const navigation = useNavigation();
+    const closeScreen = useCloseScreen();
     const isTabScreen = useIsTabScreen();
     const { bottom } = useSafeAreaInsets();
     return (
@@ -35,12 +35,7 @@ export function Screen({ title, actions, footer, children }) {
                 title={title}
                 leading={
                     !isTabScreen && (
-                        <IconButton
-                            icon="arrow-left"
-                            label="Back"
-                            color="onGradient"
-                            onPress={() => navigation.goBack()}
-                        />
+                        <IconButton icon="arrow-left" label="Back" color="onGradient" onPress={closeScreen} />
                     )
                 }
                 actions={

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { ConfirmDialog } from '../components/ConfirmDialog.jsx';
+import { useCloseScreen } from './useCloseScreen.js';
 
 /**
  * Asks before the screen is left while `hasUnsavedChanges`. Returns the dialog element to render, and a function that
@@ -8,6 +9,7 @@ import { ConfirmDialog } from '../components/ConfirmDialog.jsx';
  */
 export function useDiscardPrompt(hasUnsavedChanges) {
     const navigation = useNavigation();
+    const closeScreen = useCloseScreen();
     const [preventedAction, setPreventedAction] = useState(null);
     const isPromptSkippedRef = useRef(false);
 
@@ -21,7 +23,7 @@ export function useDiscardPrompt(hasUnsavedChanges) {
 
     function closeWithoutPrompt() {
         isPromptSkippedRef.current = true;
-        navigation.goBack();
+        closeScreen();
     }
 
     function discardChanges() {

@@ -3,6 +3,7 @@ import { Chip, ChipRow } from '../../components/Chip.jsx';
 import { EmptyListMessage } from '../../components/EmptyListMessage.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { SectionedTaskList } from '../../components/tasks/SectionedTaskList.jsx';
+import { useCloseScreen } from '../../hooks/useCloseScreen.js';
 import { useTaskFilterLabels } from '../../hooks/useTaskFilterLabels.js';
 import { useTaskList } from '../../hooks/useTasks.js';
 import { formatQuantity } from '../../utils/textFormats.js';
@@ -15,17 +16,13 @@ function formatListSize({ status, items, hasMore }) {
 }
 
 /** The tasks behind a figure of Home or Progress. */
-export function TaskListScreen({ route, navigation }) {
+export function TaskListScreen({ route }) {
     const { title, filter } = route.params;
+    const closeScreen = useCloseScreen();
     const taskList = useTaskList(filter);
     const filterLabels = useTaskFilterLabels(filter);
     const emptyMessage = (
-        <EmptyListMessage
-            icon="check-square"
-            title="No tasks match"
-            actionLabel="Go back"
-            onAction={navigation.goBack}
-        />
+        <EmptyListMessage icon="check-square" title="No tasks match" actionLabel="Go back" onAction={closeScreen} />
     );
     return (
         <Screen title={title}>
