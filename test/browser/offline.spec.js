@@ -40,6 +40,7 @@ test('acceptance check 11: a state change made in airplane mode survives a resta
     await expect(getButton(benPage, 'Done, change state')).toBeVisible();
     await expect(getTaskRows(benPage)).toContainText('Not synced');
     await expect(getButton(benPage, 'Offline · 1 change waiting')).toBeVisible();
+    await expect(getButton(benPage, 'Done: 1')).toBeVisible();
     await expectAccessiblePage(benPage);
     await expect(getButton(anaPage, 'To do, change state')).toBeVisible();
 

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { getProgress } from '@crewdue/app/src/api/progress.js';
 import { MEMBERS_QUERY, PROJECTS_QUERY } from '@crewdue/app/src/stores/cache/referenceQueries.js';
+import { overlayTaskCounts } from '@crewdue/app/src/stores/writes/pendingCounts.js';
 import { buildMeetingBody, insertMeeting } from '../support/meetingFixtures.js';
 import { buildTaskBody, createTask, requestTaskEdit } from '../support/taskFixtures.js';
 import { holdNextResponse, startScenario } from './support/scenario.js';
@@ -28,6 +30,37 @@ test('a filter or search that was never loaded shows the cached and the pending 
     ]);
     assert.deepEqual(listTitles(device.readList('task', { search: 'cafe' })), ['Café order']);
     assert.deepEqual(listTitles(device.readList('task', { state: ['done'] })), ['Order tiles']);
+});
+
+test('task counts include a write while it is queued, once acknowledged, and only once after a reload', async (context) => {
+    const { server, member, colleague, task, device } = await startScenario(context);
+    const [overdueTask, reassignedTask] = await createTasks({ server, member }, 2, { due_at: '2001-01-01T00:00:00Z' });
+    const filter = { scope: 'assigned' };
+    const loadProgress = () => getProgress(device.scope.apiClient, filter);
+    const readCounts = (progress, fetchedAt) =>
+        overlayTaskCounts(device.scope, filter, progress, fetchedAt.toISOString(), device.queue.writes);
+    const oldProgress = await loadProgress();
+    await device.loadList('task');
+    device.setNetwork(false);
+    await device.actions.enqueueTaskStateChange(overdueTask, 'done');
+    await device.actions.enqueueTaskEdit(reassignedTask, { assignee_ids: [colleague.id] });
+    await device.actions.enqueueTaskDelete(task);
+    const taskId = await device.actions.enqueueTaskCreate(buildTaskBody(member));
+    await device.actions.enqueueTaskStateChange(device.readTask(taskId), 'in_progress');
+
+    const expectedCounts = {
+        todo_count: 0,
+        in_progress_count: 1,
+        done_count: 1,
+        cancelled_count: 0,
+        overdue_count: 0,
+        on_time_count: 0,
+        percent_done: 50,
+    };
+    assert.deepEqual(readCounts(oldProgress, new Date(0)), expectedCounts);
+    await device.replayQueue();
+    assert.deepEqual(readCounts(oldProgress, new Date(0)), expectedCounts);
+    assert.deepEqual(readCounts(await loadProgress(), new Date()), expectedCounts);
 });
 
 test('an acknowledged write stays on screen when an older list response arrives, and after a restart', async (context) => {

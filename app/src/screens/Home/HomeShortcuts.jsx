@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { ChipRow } from '../../components/Chip.jsx';
 import { HeaderPill } from '../../components/HeaderPill.jsx';
 import { useNow } from '../../hooks/useNow.js';
-import { useProgress } from '../../hooks/useProgress.js';
+import { useTaskCounts } from '../../hooks/useTaskCounts.js';
 import { formatCalendarDay } from '../../utils/dateFormats.js';
 
 const UNFILTERED = {};
@@ -12,7 +12,7 @@ const UNFILTERED = {};
 export const HomeShortcuts = memo(function HomeShortcuts() {
     const navigation = useNavigation();
     const now = useNow();
-    const percentDone = useProgress(UNFILTERED).data?.total.percent_done;
+    const percentDone = useTaskCounts(UNFILTERED)?.percent_done;
     const dayLabel = formatCalendarDay(now, now);
     const progressLabel = percentDone == null ? 'Progress' : `${percentDone} % done`;
     return (

@@ -3,7 +3,7 @@ import { OPEN_TASK_STATES } from '@crewdue/domain/tasks/rules';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { CounterRow } from '../../components/CounterRow.jsx';
-import { useProgress } from '../../hooks/useProgress.js';
+import { useTaskCounts } from '../../hooks/useTaskCounts.js';
 
 const COUNTERS = [
     { label: 'Open', color: 'primary', filter: { state: OPEN_TASK_STATES }, getCount: countOpenTasks },
@@ -11,10 +11,10 @@ const COUNTERS = [
     { label: 'Done', color: 'success', filter: { state: ['done'] }, getCount: (total) => total.done_count },
 ];
 
-/** The server's counts for `scope`. Each opens the tasks that it counts. */
+/** The task counts for `scope`. Each opens the tasks that it counts. */
 export const TaskCounters = memo(function TaskCounters({ scope }) {
     const navigation = useNavigation();
-    const total = useProgress({ scope }).data?.total;
+    const total = useTaskCounts({ scope });
     const counters = COUNTERS.map(({ label, color, filter, getCount }) => ({
         label,
         color,

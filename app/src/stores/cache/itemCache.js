@@ -118,7 +118,8 @@ export function createItemCache({ queryClient, getMember }) {
         // A refresh that is in flight may predate the write. A list's first load continues, and is patched instead.
         listQueries.forEach((query) => query.cancel({ revert: true }));
         queryClient.cancelQueries({ queryKey: detailKey });
-        writeResults[targetType].push({ itemId, item: newestItem });
+        const previousItem = findItem(targetType, itemId);
+        writeResults[targetType].push({ itemId, previousItem, item: newestItem, storedAt: new Date().toISOString() });
         updateLists(listQueries, itemId, newestItem);
 
         const hasNoEarlierEvents = item === null || event?.kind === 'created';
@@ -127,6 +128,11 @@ export function createItemCache({ queryClient, getMember }) {
             const isNewEvent = event && !events.some(({ id }) => id === event.id);
             updateQueryData(detailKey, { item: newestItem, events: isNewEvent ? [...events, event] : events });
         }
+    }
+
+    /** Returns `{ previousItem, item }` for each write response that was stored after the timestamp `since`. */
+    function listWriteResults(targetType, since) {
+        return writeResults[targetType].filter(({ storedAt }) => storedAt > since);
     }
 
     /** Adds the project that a task write created by name, so that the task shows it before the projects reload. */
@@ -145,6 +151,7 @@ export function createItemCache({ queryClient, getMember }) {
         preferNewerCopies,
         loadCurrentPage,
         storeItem,
+        listWriteResults,
         storeProject,
     };
 }

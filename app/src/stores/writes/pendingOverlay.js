@@ -29,7 +29,7 @@ function applyPendingWrite(item, write, memberId) {
 }
 
 /** Returns a Map from the id of each item with pending writes to the item as displayed, or to null. */
-function computePendingItems({ itemCache, memberId }, targetType, writes) {
+export function computePendingItems({ itemCache, memberId }, targetType, writes) {
     const targetWrites = writes.filter((write) => write.targetType === targetType);
     const itemsById = itemCache.findItems(targetType, new Set(targetWrites.map((write) => write.targetId)));
     for (const write of targetWrites) {
