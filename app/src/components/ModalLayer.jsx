@@ -1,21 +1,33 @@
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, use } from 'react';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useColors } from '../hooks/useTheme.js';
 
+const IsInLayerContext = createContext(false);
+
 /**
- * A layer above every screen, open while mounted. Android's back button and Escape call `onClose`.
- * iOS cannot present one modal while another is being dismissed: nest a second layer inside the first instead.
+ * A layer above its screen, open while it is mounted and that screen is focused. Android's back button and VoiceOver's
+ * escape gesture call `onClose`. Inside another layer it renders only `children`: on iOS, dismissing two nested Modals
+ * at once leaves one presented, and it blocks every touch.
  */
 export function ModalLayer({ label, onClose, animationType = 'fade', children }) {
+    const isFocused = useIsFocused();
+    if (use(IsInLayerContext)) {
+        return children;
+    }
     return (
         <Modal
             transparent
             statusBarTranslucent
             navigationBarTranslucent
+            visible={isFocused}
             aria-label={label}
             animationType={animationType}
             onRequestClose={onClose}
         >
-            {children}
+            <View collapsable={false} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+                <IsInLayerContext value>{children}</IsInLayerContext>
+            </View>
         </Modal>
     );
 }

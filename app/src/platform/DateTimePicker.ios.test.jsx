@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { DateTimePicker } from './DateTimePicker.jsx';
@@ -7,7 +8,9 @@ const SELECTED_DATE = new Date('2027-03-09T08:30:00Z');
 
 function renderAndSelectDate(mode) {
     const handlers = { onConfirm: jest.fn(), onCancel: jest.fn() };
-    render(<DateTimePicker mode={mode} value={INITIAL_DATE} label="Due" {...handlers} />);
+    render(<DateTimePicker mode={mode} value={INITIAL_DATE} label="Due" {...handlers} />, {
+        wrapper: NavigationContainer,
+    });
     fireEvent(screen.getByLabelText(`Choose a ${mode}`), 'change', {
         nativeEvent: { timestamp: SELECTED_DATE.getTime() },
     });

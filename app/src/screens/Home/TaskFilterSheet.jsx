@@ -8,6 +8,7 @@ import { MemberPicker } from '../../components/forms/MemberPicker.jsx';
 import { ProjectPicker } from '../../components/forms/ProjectPicker.jsx';
 import { SelectButton } from '../../components/forms/SelectButton.jsx';
 import { IconButton } from '../../components/IconButton.jsx';
+import { ModalLayer } from '../../components/ModalLayer.jsx';
 import { Sheet } from '../../components/Sheet.jsx';
 import { TASK_PRIORITY_OPTIONS, TASK_STATE_OPTIONS } from '../../constants/taskLabels.js';
 import { useMembers } from '../../hooks/useMembers.js';
@@ -16,57 +17,63 @@ import { useSession } from '../../hooks/useSession.js';
 import { formatProjectFilter } from '../../utils/taskFilterLabels.js';
 import { formatMemberName } from '../../utils/textFormats.js';
 
-/** A clearable select; `renderPickerModal` receives { onSelect, onClose }. */
-function FilterSelect({ label, onChange, renderPickerModal, ...buttonProps }) {
-    const [isPickerOpen, setIsPickerOpen] = useState(false);
+const SHEET_TITLE = 'Filter tasks';
+const SELECT_LABELS = { project_id: 'Project', assignee_id: 'Assignee', creator_id: 'Creator' };
 
-    function selectValue(value) {
-        setIsPickerOpen(false);
-        onChange(value);
-    }
-
+/** A clearable select for the project or member id `filter[parameter]`. */
+function FilterSelect({ parameter, filter, onChange, onOpenPicker }) {
+    const { membersById } = useMembers();
+    const { projectsById } = useProjects();
+    const label = SELECT_LABELS[parameter];
+    const id = filter[parameter];
+    const buttonProps =
+        parameter === 'project_id'
+            ? { icon: 'folder', placeholder: 'Any project', value: id && formatProjectFilter(id, projectsById) }
+            : { icon: 'user', placeholder: 'Anyone', value: id && formatMemberName(membersById.get(id)) };
     return (
         <FieldFrame label={label}>
             <View style={styles.row}>
                 <SelectButton
                     {...buttonProps}
                     label={label}
-                    onPress={() => setIsPickerOpen(true)}
+                    onPress={() => onOpenPicker(parameter)}
                     style={styles.select}
                 />
-                {buttonProps.value && (
+                {id && (
                     <IconButton
                         icon="x"
                         label={`Clear ${label.toLowerCase()}`}
                         color="textSecondary"
-                        onPress={() => onChange(undefined)}
+                        onPress={() => onChange({ ...filter, [parameter]: undefined })}
                     />
                 )}
             </View>
-            {isPickerOpen && renderPickerModal({ onSelect: selectValue, onClose: () => setIsPickerOpen(false) })}
         </FieldFrame>
     );
 }
 
-function MemberFilterSelect({ label, memberId, onChange }) {
-    const { membersById } = useMembers();
-    return (
-        <FilterSelect
-            label={label}
-            icon="user"
-            placeholder="Anyone"
-            value={memberId && formatMemberName(membersById.get(memberId))}
-            onChange={onChange}
-            renderPickerModal={(pickerProps) => (
-                <MemberPicker {...pickerProps} includesInactive title={label} selectedIds={[memberId]} />
-            )}
+function FilterValuePicker({ parameter, filter, onChange, onClose }) {
+    function selectId(id) {
+        onChange({ ...filter, [parameter]: id });
+        onClose();
+    }
+
+    return parameter === 'project_id' ? (
+        <ProjectPicker selectedId={filter.project_id} onSelect={selectId} onClose={onClose} />
+    ) : (
+        <MemberPicker
+            includesInactive
+            title={SELECT_LABELS[parameter]}
+            selectedIds={[filter[parameter]]}
+            onSelect={selectId}
+            onClose={onClose}
         />
     );
 }
 
-export function TaskFilterSheet({ filter, onChange, onClose }) {
+function FilterFieldsSheet({ filter, onChange, onOpenPicker, onClose }) {
     const { member } = useSession();
-    const { projectsById } = useProjects();
+    const selectProps = { filter, onChange, onOpenPicker };
     const needsReassignment = Boolean(filter.needs_reassignment);
 
     function createSetter(parameter) {
@@ -74,7 +81,7 @@ export function TaskFilterSheet({ filter, onChange, onClose }) {
     }
 
     return (
-        <Sheet title="Filter tasks" onClose={onClose}>
+        <Sheet title={SHEET_TITLE} onClose={onClose}>
             <FieldFrame label="State">
                 <ChoiceChips
                     label="State"
@@ -91,22 +98,11 @@ export function TaskFilterSheet({ filter, onChange, onClose }) {
                     onChange={createSetter('priority')}
                 />
             </FieldFrame>
-            <FilterSelect
-                label="Project"
-                icon="folder"
-                placeholder="Any project"
-                value={filter.project_id && formatProjectFilter(filter.project_id, projectsById)}
-                onChange={createSetter('project_id')}
-                renderPickerModal={(pickerProps) => <ProjectPicker {...pickerProps} selectedId={filter.project_id} />}
-            />
-            <MemberFilterSelect label="Assignee" memberId={filter.assignee_id} onChange={createSetter('assignee_id')} />
+            <FilterSelect {...selectProps} parameter="project_id" />
+            <FilterSelect {...selectProps} parameter="assignee_id" />
             {member.is_admin && (
                 <>
-                    <MemberFilterSelect
-                        label="Creator"
-                        memberId={filter.creator_id}
-                        onChange={createSetter('creator_id')}
-                    />
+                    <FilterSelect {...selectProps} parameter="creator_id" />
                     <ChipRow>
                         <ActionChip
                             role="checkbox"
@@ -129,6 +125,21 @@ export function TaskFilterSheet({ filter, onChange, onClose }) {
                 <AppButton label="Show tasks" onPress={onClose} style={styles.button} />
             </ChipRow>
         </Sheet>
+    );
+}
+
+/** The filter sheet. A project or member picker replaces it, in the same layer, until the picker closes. */
+export function TaskFilterSheet({ onClose, ...filterProps }) {
+    const [pickerParameter, setPickerParameter] = useState(null);
+    const closeContent = pickerParameter ? () => setPickerParameter(null) : onClose;
+    return (
+        <ModalLayer label={SELECT_LABELS[pickerParameter] ?? SHEET_TITLE} animationType="none" onClose={closeContent}>
+            {pickerParameter ? (
+                <FilterValuePicker {...filterProps} parameter={pickerParameter} onClose={closeContent} />
+            ) : (
+                <FilterFieldsSheet {...filterProps} onOpenPicker={setPickerParameter} onClose={closeContent} />
+            )}
+        </ModalLayer>
     );
 }
 
