@@ -27,6 +27,8 @@ export function LabeledInput({
         <FieldFrame label={isLabelHidden ? null : label} isOptional={isOptional} error={error} warning={warning}>
             <View style={[inputStyles.box, isFocused && inputStyles.focusedBox, error && inputStyles.invalidBox]}>
                 <TextInput
+                    // iOS moves a multiline input above the keyboard only if the input itself does not scroll.
+                    scrollEnabled={!inputProps.multiline}
                     {...inputProps}
                     aria-label={label}
                     aria-invalid={Boolean(error)}
@@ -58,5 +60,5 @@ const useStyles = createStylesHook((colors) => ({
         outlineWidth: 0,
         outlineStyle: 'solid',
     },
-    multilineInput: { minHeight: 84, maxHeight: 180, textAlignVertical: 'top' },
+    multilineInput: { minHeight: 84, textAlignVertical: 'top' },
 }));
