@@ -1,7 +1,8 @@
-// Behaviour that the browser tests cannot reach: Android's back button, pull to refresh, haptics and render errors.
+// Behaviour that the browser tests cannot reach: Android's back button, pull to refresh, screen readers,
+// haptics and render errors.
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
-import { Modal, RefreshControl } from 'react-native';
+import { AccessibilityInfo, Modal, RefreshControl } from 'react-native';
 import { pressButton, renderSignedInApp, setUpAppTests } from './jest/renderApp.jsx';
 import { SettingsScreen } from './src/screens/Settings/SettingsScreen.jsx';
 
@@ -19,6 +20,11 @@ function readTaskState(task) {
     return context.fakeServer.request(context.member, 'GET', `/tasks/${task.id}`).body.state;
 }
 
+/** Android sends the back button to the open Modal instead of to BackHandler. Throws unless exactly one is open. */
+function pressSystemBackButton() {
+    return act(async () => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+}
+
 test('the system back button closes a sheet and stays on the screen', async () => {
     createTask('Check the boiler');
     await renderSignedInApp(context);
@@ -27,11 +33,31 @@ test('the system back button closes a sheet and stays on the screen', async () =
     await pressButton('To do, change state');
     expect(screen.getByRole('button', { name: 'Cancelled' })).toBeOnTheScreen();
 
-    // While a Modal is shown, Android sends the back button to its onRequestClose instead of to BackHandler.
-    await act(async () => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+    await pressSystemBackButton();
 
     expect(screen.queryByRole('button', { name: 'Cancelled' })).toBeNull();
     expect(screen.getByRole('button', { name: 'Mark done' })).toBeOnTheScreen();
+});
+
+test("a filter's picker shares the sheet's Modal, and the system back button returns to the sheet", async () => {
+    await renderSignedInApp(context);
+    await pressButton('Filters');
+    await pressButton('Assignee: Anyone');
+    expect(screen.getByLabelText('Search members')).toBeOnTheScreen();
+
+    await pressSystemBackButton();
+
+    expect(screen.queryByLabelText('Search members')).toBeNull();
+    expect(screen.getByRole('button', { name: 'Show tasks' })).toBeOnTheScreen();
+});
+
+test('the editor announces its errors, and its multiline input leaves scrolling to the screen', async () => {
+    await renderSignedInApp(context);
+    await pressButton('New task');
+    await pressButton('Save');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a title');
+    expect(screen.getByLabelText('Description')).toHaveProp('scrollEnabled', false);
 });
 
 test('pull to refresh loads a task that was created elsewhere', async () => {

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '../constants/layout.js';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useColors } from '../hooks/useTheme.js';
 import { AppIcon } from './AppIcon.jsx';
 import { AppText } from './AppText.jsx';
@@ -9,6 +10,7 @@ const TONE_ICONS = { warning: 'alert-triangle', error: 'alert-circle', success: 
 /** An inline message; `children` are its actions. */
 export function Notice({ message, tone = 'info', icon = TONE_ICONS[tone] ?? 'info', style, children }) {
     const { text, fill } = useColors().tones[tone];
+    useAnnouncement(tone === 'error' || tone === 'warning' ? message : null);
     return (
         <View style={[styles.notice, { backgroundColor: fill }, style]}>
             <View style={styles.messageRow}>

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { Surface } from 'react-native-paper';
 import { ADD_BUTTON_SIZE, GUTTER, RADII, SPACING, TAB_BAR } from '../constants/layout.js';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useTabBarOffset } from '../hooks/useBottomInset.js';
 import { createStylesHook } from '../hooks/useTheme.js';
 import { dismissToast, useToastStore } from '../stores/toastStore.js';
@@ -15,12 +16,12 @@ const MAX_VISIBLE_TOAST_COUNT = 3;
 function ToastMessage({ toast }) {
     const styles = useStyles();
     const { id, message, actionLabel, onAction, isPersistent } = toast;
+    useAnnouncement(message);
 
     useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(message);
         const timeoutId = isPersistent ? undefined : setTimeout(() => dismissToast(id), TOAST_DURATION_MS);
         return () => clearTimeout(timeoutId);
-    }, [id, message, isPersistent]);
+    }, [id, isPersistent]);
 
     function runAction() {
         dismissToast(id);

@@ -7,7 +7,7 @@ import { ScreenScrollView } from '../ScreenContent.jsx';
 function EditorFooter({ form, warning }) {
     const { errors, isSubmitted } = useFormState({ control: form.control });
     const hasFieldErrors = isSubmitted && Object.keys(errors).length > 0;
-    const errorMessage = hasFieldErrors ? 'Check the fields marked in red.' : form.saveErrorMessage;
+    const errorMessage = hasFieldErrors ? 'Fix the errors above.' : form.saveErrorMessage;
     return (
         <>
             {errorMessage ? <Notice tone="error" message={errorMessage} /> : warning}

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { AppIcon } from '../AppIcon.jsx';
 import { AppText } from '../AppText.jsx';
 
 function FieldMessage({ icon, color, role, message }) {
+    useAnnouncement(message);
     return (
         <View style={styles.messageRow}>
             <AppIcon name={icon} size={14} color={color} style={styles.icon} />

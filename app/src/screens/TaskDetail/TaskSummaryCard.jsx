@@ -4,7 +4,6 @@ import { AppButton } from '../../components/AppButton.jsx';
 import { AppText } from '../../components/AppText.jsx';
 import { Card } from '../../components/Card.jsx';
 import { Chip, ChipRow, PendingMark } from '../../components/Chip.jsx';
-import { Notice } from '../../components/Notice.jsx';
 import { TaskStateButton } from '../../components/tasks/TaskStateButton.jsx';
 import { TASK_PRIORITY_CHIPS } from '../../constants/taskLabels.js';
 import { useWriteActions } from '../../hooks/useWriteActions.js';
@@ -28,10 +27,13 @@ export function TaskSummaryCard({ task, now }) {
                 {Boolean(task.description) && <AppText selectable>{task.description}</AppText>}
             </View>
             {isPastDue(task, now) && (
-                <Notice
-                    tone="error"
-                    message={`Overdue by ${formatElapsedTime(task.due_at, now) ?? 'less than a minute'}`}
-                />
+                <ChipRow>
+                    <Chip
+                        tone="error"
+                        icon="alert-circle"
+                        label={`Overdue by ${formatElapsedTime(task.due_at, now) ?? 'less than a minute'}`}
+                    />
+                </ChipRow>
             )}
             {isTaskOpen(task) && (
                 <AppButton
