@@ -9,7 +9,8 @@ import { useWriteActions } from '../../hooks/useWriteActions.js';
 import { describeError, describeFieldError } from '../../utils/errorMessages.js';
 import { findSchemaErrors } from '../../utils/findSchemaErrors.js';
 
-export function CommentComposer({ task, initialText = '', onSend }) {
+/** `task` is null once it has been removed: the text can then be copied, but not sent. */
+export function CommentComposer({ task, initialText = '', onChangeText, onSend }) {
     const { enqueueTaskComment } = useWriteActions();
     const [text, setText] = useState(initialText);
     const [sendErrorMessage, setSendErrorMessage] = useState(null);
@@ -17,6 +18,11 @@ export function CommentComposer({ task, initialText = '', onSend }) {
     const errorCode = findSchemaErrors(taskEventCreateSchema, { kind: 'comment', text }).text;
     const hasText = errorCode !== 'required';
     const { discardDialog } = useDiscardPrompt(hasText);
+
+    function updateText(newText) {
+        setText(newText);
+        onChangeText(newText);
+    }
 
     async function submitComment() {
         if (isSendingRef.current) {
@@ -26,7 +32,7 @@ export function CommentComposer({ task, initialText = '', onSend }) {
         onSend();
         try {
             await enqueueTaskComment(task, text);
-            setText('');
+            updateText('');
             setSendErrorMessage(null);
         } catch (error) {
             setSendErrorMessage(describeError(error));
@@ -38,15 +44,21 @@ export function CommentComposer({ task, initialText = '', onSend }) {
         <>
             <LabeledInput
                 multiline
+                scrollEnabled
                 isLabelHidden
                 label="Comment"
                 placeholder="Add a comment"
                 rows={hasText ? 3 : 1}
                 value={text}
-                onChangeText={setText}
+                onChangeText={updateText}
                 error={hasText && errorCode ? describeFieldError('text', errorCode) : sendErrorMessage}
                 accessory={
-                    <IconButton icon="send" label="Send" disabled={Boolean(errorCode)} onPress={submitComment} />
+                    <IconButton
+                        icon="send"
+                        label="Send"
+                        disabled={!task || Boolean(errorCode)}
+                        onPress={submitComment}
+                    />
                 }
                 style={styles.input}
             />

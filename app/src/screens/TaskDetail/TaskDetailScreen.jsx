@@ -1,7 +1,6 @@
 import { canEditTask } from '@crewdue/domain/tasks/permissions';
-import { useRef } from 'react';
-import { AppText } from '../../components/AppText.jsx';
-import { Card } from '../../components/Card.jsx';
+import { startOfDay } from 'date-fns/startOfDay';
+import { useMemo, useRef, useState } from 'react';
 import { QueryFallback } from '../../components/QueryFallback.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { ScreenScrollView } from '../../components/ScreenContent.jsx';
@@ -23,9 +22,15 @@ export function TaskDetailScreen({ route }) {
     const { membersById } = useMembers();
     const { projectsById } = useProjects();
     const now = useNow();
+    const [hasCommentText, setHasCommentText] = useState(Boolean(draftComment));
     const scrollViewRef = useRef(null);
     const isScrollToEndPendingRef = useRef(false);
-    const context = { membersById, projectsById, now };
+    // Timeline entries depend on the day only, so they do not render again at each clock tick.
+    const dayStartMs = startOfDay(now).getTime();
+    const timelineContext = useMemo(
+        () => ({ membersById, projectsById, now: new Date(dayStartMs) }),
+        [membersById, projectsById, dayStartMs],
+    );
 
     function revealNewComment() {
         if (isScrollToEndPendingRef.current) {
@@ -42,27 +47,31 @@ export function TaskDetailScreen({ route }) {
         <Screen
             title="Task"
             actions={task && canEditTask(member, task) && <TaskEditActions task={task} />}
-            footer={task && <CommentComposer task={task} initialText={draftComment} onSend={requestScrollToEnd} />}
+            footer={
+                (task || hasCommentText) && (
+                    <CommentComposer
+                        task={task}
+                        initialText={draftComment}
+                        onChangeText={(text) => setHasCommentText(text !== '')}
+                        onSend={requestScrollToEnd}
+                    />
+                )
+            }
         >
             <ScreenScrollView ref={scrollViewRef} onRefresh={refresh} onContentSizeChange={revealNewComment}>
                 {task ? (
                     <>
                         <TaskSummaryCard task={task} now={now} />
-                        <TaskFieldsCard task={task} {...context} />
+                        <TaskFieldsCard task={task} membersById={membersById} projectsById={projectsById} now={now} />
                         <TaskTimeline
                             events={events ?? []}
                             isHistoryLoaded={isHistoryLoaded}
                             hasLoadFailed={Boolean(error)}
-                            context={context}
+                            context={timelineContext}
                         />
                     </>
                 ) : (
                     <QueryFallback status={status} onRetry={refresh} />
-                )}
-                {!task && draftComment && (
-                    <Card title="Your comment">
-                        <AppText selectable>{draftComment}</AppText>
-                    </Card>
                 )}
             </ScreenScrollView>
         </Screen>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { AppButton } from '../../components/AppButton.jsx';
 import { IconDisc } from '../../components/AppIcon.jsx';
@@ -15,7 +15,7 @@ import { describeTaskEvent } from './describeTaskEvent.js';
 
 const EVENT_PAGE_SIZE = 20;
 
-function TimelineEntry({ event, context, isLast }) {
+const TimelineEntry = memo(function TimelineEntry({ event, context, isLast }) {
     const styles = useStyles();
     const { icon, tone, action, lines } = describeTaskEvent(event, context);
     const isComment = event.kind === 'comment';
@@ -47,7 +47,7 @@ function TimelineEntry({ event, context, isLast }) {
             </View>
         </View>
     );
-}
+});
 
 function HistoryFallback({ hasLoadFailed }) {
     const isOnline = useIsOnline();
