@@ -25,7 +25,11 @@ export function CounterRow({ counters }) {
                     >
                         {count === undefined ? '–' : formatCount(count)}
                     </AppText>
-                    <AppText variant="captionMedium" color="textSecondary">
+                    <AppText
+                        variant="captionMedium"
+                        color="textSecondary"
+                        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+                    >
                         {label}
                     </AppText>
                 </Touchable>

@@ -36,7 +36,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-    track: { flexDirection: 'row', borderRadius: RADII.md, backgroundColor: colors.border },
+    track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADII.md, backgroundColor: colors.border },
     target: { flexGrow: 1, flexShrink: 1, padding: 3 },
     segment: { flexGrow: 1, justifyContent: 'center', padding: SPACING.xs, borderRadius: RADII.md - 3 },
     selectedSegment: { backgroundColor: colors.primary },

@@ -14,11 +14,11 @@ import { AvatarStack } from '../MemberAvatar.jsx';
 import { Touchable } from '../Touchable.jsx';
 import { TaskStateButton } from './TaskStateButton.jsx';
 
-function TaskAttribute({ icon, text, color = 'textSecondary' }) {
+function TaskAttribute({ icon, text, color = 'textSecondary', numberOfLines }) {
     return (
         <View style={styles.attribute}>
             <AppIcon name={icon} size={13} color={color} />
-            <AppText variant="caption" color={color} style={styles.attributeText}>
+            <AppText variant="caption" color={color} numberOfLines={numberOfLines} style={styles.attributeText}>
                 {text}
             </AppText>
         </View>
@@ -47,7 +47,7 @@ export const TaskListItem = memo(function TaskListItem({ task, now, membersById,
                         color={isOverdue ? 'danger' : undefined}
                         text={formatTaskDueTime(task, now)}
                     />
-                    {projectName && <TaskAttribute icon="folder" text={projectName} />}
+                    {projectName && <TaskAttribute icon="folder" text={projectName} numberOfLines={1} />}
                     {task.is_pending && <PendingMark />}
                 </ChipRow>
             </Touchable>
