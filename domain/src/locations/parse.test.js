@@ -87,6 +87,7 @@ const REGION_INDEPENDENT_CASES = [
     ['Room 4 on Teams', 'physical', 'Room 4'],
     ['In person - Room 4 (also online)', 'physical', 'Room 4'],
     ['Room 4, josé@example.com', 'physical', 'Room 4'],
+    ['Room 4 192.0.2.10##4321', 'physical', 'Room 4'],
     ['Room 4 tel 123456', 'physical', 'Room 4'],
     ['12 High St, lockbox 4821', 'physical', '12 High St'],
     ['Microsoft Teams Meeting; Room 4', 'physical', 'Room 4'],
@@ -132,6 +133,7 @@ const REGION_INDEPENDENT_CASES = [
 // [text, region, physicalText with and without the region, action URL with the region]
 const NATIONAL_NUMBER_CASES = [
     ['(202) 555-0100', 'US', null, 'tel:+12025550100'],
+    ['01.99.00.12.34', 'FR', null, 'tel:+33199001234'],
     ['030 901820', 'DE', null, 'tel:+4930901820'],
     ['0044 20 7946 0958', 'DE', null, 'tel:+442079460958'],
     ['Room 4 202-555-0100', 'US', 'Room 4', 'tel:+12025550100'],

@@ -26,7 +26,7 @@ const ACCESS_PATTERNS = [
     /\b[\w-]+(?:\.[\w-]+)*\.[a-z]{2,}(?::\d+)?[/?#][^\s\ufffc]+(?<![,;])/g, // Link under a private top-level domain
     /\b(?:[a-z\d-]{2,}\.){2,}[a-z]{2,}\b/g, // Host with a subdomain
     /\b(?:[\w-]+\.){2,}[A-Z]{2,}\/[^\s\ufffc]+(?<![,;])/g, // The same in upper case, with a path
-    /\b\d{1,3}(?:\.\d{1,3}){3}[^\s\ufffc]*(?<![,;])/g, // IPv4 address
+    /(?<!\d\.)\b\d{1,3}(?:\.\d{1,3}){3}(?!\.?\d)[^\s\ufffc]*(?<![,;])/g, // IPv4 address
     createCredentialPattern(createWordPattern(CREDENTIAL_LABELS), 'gi'),
     createCredentialPattern(`(?:${UNSPACED_CREDENTIAL_LABELS.join('|')})`, 'g'),
     createCredentialPattern(createWordPattern(AMBIGUOUS_CREDENTIAL_LABELS) + CODE_LOOKAHEAD, 'gi'),
