@@ -1,5 +1,6 @@
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { RADII, SPACING } from '../constants/layout.js';
+import { COMPACT_FONT_SCALE_LIMIT } from '../constants/typography.js';
 import { createStylesHook } from '../hooks/useTheme.js';
 import { AppText } from './AppText.jsx';
 import { Touchable } from './Touchable.jsx';
@@ -7,8 +8,10 @@ import { Touchable } from './Touchable.jsx';
 /** Selects one of `options` ({ value, label }). `label` names the group. */
 export function SegmentedControl({ label, options, value, onChange }) {
     const styles = useStyles();
+    // In a single row, enlarged labels would break inside words.
+    const isWrapping = useWindowDimensions().fontScale > COMPACT_FONT_SCALE_LIMIT;
     return (
-        <View role="radiogroup" aria-label={label} style={styles.track}>
+        <View role="radiogroup" aria-label={label} style={[styles.track, isWrapping && styles.wrappingTrack]}>
             {options.map((option) => {
                 const isSelected = option.value === value;
                 return (
@@ -36,7 +39,8 @@ export function SegmentedControl({ label, options, value, onChange }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-    track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADII.md, backgroundColor: colors.border },
+    track: { flexDirection: 'row', borderRadius: RADII.md, backgroundColor: colors.border },
+    wrappingTrack: { flexWrap: 'wrap' },
     target: { flexGrow: 1, flexShrink: 1, padding: 3 },
     segment: { flexGrow: 1, justifyContent: 'center', padding: SPACING.xs, borderRadius: RADII.md - 3 },
     selectedSegment: { backgroundColor: colors.primary },
