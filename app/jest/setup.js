@@ -1,4 +1,5 @@
 // Replaces native modules with the mocks that their libraries ship. jest-expo mocks the Expo modules.
+import { cleanupAsync } from '@testing-library/react-native/pure';
 import { NativeModules } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
@@ -18,3 +19,6 @@ jest.mock('@react-native-community/netinfo', () =>
 for (const moduleName of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker']) {
     NativeModules[moduleName] = { open: jest.fn(), dismiss: jest.fn() };
 }
+
+// The library's own clean-up first yields to the event loop, where timers and responses would update state outside act().
+afterEach(() => cleanupAsync());
