@@ -16,6 +16,7 @@ export function ConfirmDialog({
     isBusy,
     onConfirm,
     onCancel,
+    style,
     children,
 }) {
     const styles = useStyles();
@@ -28,7 +29,7 @@ export function ConfirmDialog({
                     contentContainerStyle={styles.scrollContent}
                 >
                     <ModalBackdrop onPress={onCancel} />
-                    <Surface elevation={3} style={styles.dialog}>
+                    <Surface elevation={3} style={[styles.dialog, style]}>
                         <AppText role="heading" variant="subtitle">
                             {title}
                         </AppText>

@@ -1,7 +1,8 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GUTTER, RADII, SPACING } from '../constants/layout.js';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useIsOnline } from '../hooks/useConnection.js';
 import { usePendingWrites } from '../hooks/usePendingWrites.js';
 import { useColors } from '../hooks/useTheme.js';
@@ -39,8 +40,10 @@ export function ConnectionBanner() {
         hasDelayedWrites && `${formatChangeCount(writes.length)} waiting`,
         rejectedCount > 0 && `${hasDelayedWrites ? rejectedCount : formatChangeCount(rejectedCount)} not saved`,
         !isOnline && !hasWrites && rejectedCount === 0 && 'showing saved data',
-    ].filter(Boolean);
-    if (statements.length === 0) {
+    ];
+    const message = statements.filter(Boolean).join(' · ');
+    useAnnouncement(useIsFocused() && message);
+    if (!message) {
         return null;
     }
 
@@ -49,7 +52,7 @@ export function ConnectionBanner() {
         <>
             <AppIcon name={isOnline ? 'upload-cloud' : 'wifi-off'} size={16} style={{ color: text }} />
             <AppText aria-live="polite" variant="captionMedium" style={[styles.message, { color: text }]}>
-                {statements.join(' · ')}
+                {message}
             </AppText>
         </>
     );

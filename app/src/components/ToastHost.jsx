@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Surface } from 'react-native-paper';
 import { ADD_BUTTON_SIZE, GUTTER, RADII, SPACING, TAB_BAR } from '../constants/layout.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
@@ -47,22 +47,29 @@ function ToastMessage({ toast }) {
     );
 }
 
-/** Shows the newest toasts above the tab bar and the + button. One with `isPersistent` stays until it is dismissed. */
+/** Shows the newest toasts above the + button or the keyboard. One with `isPersistent` stays until it is dismissed. */
 export function ToastHost() {
     const styles = useStyles();
     const toasts = useToastStore((state) => state.toasts);
     const bottom = useTabBarOffset() + TAB_BAR.height + ADD_BUTTON_SIZE + SPACING.xl;
     return (
-        <View style={[styles.host, { bottom }]}>
-            {toasts.slice(-MAX_VISIBLE_TOAST_COUNT).map((toast) => (
-                <ToastMessage key={toast.id} toast={toast} />
-            ))}
-        </View>
+        <KeyboardAvoidingView
+            behavior="padding"
+            keyboardVerticalOffset={-TAB_BAR.height}
+            style={[StyleSheet.absoluteFill, styles.host]}
+        >
+            <View style={[styles.stack, { marginBottom: bottom }]}>
+                {toasts.slice(-MAX_VISIBLE_TOAST_COUNT).map((toast) => (
+                    <ToastMessage key={toast.id} toast={toast} />
+                ))}
+            </View>
+        </KeyboardAvoidingView>
     );
 }
 
 const useStyles = createStylesHook((colors) => ({
-    host: { position: 'absolute', right: GUTTER, left: GUTTER, gap: SPACING.sm, pointerEvents: 'box-none' },
+    host: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+    stack: { marginHorizontal: GUTTER, gap: SPACING.sm, pointerEvents: 'box-none' },
     toast: {
         flexDirection: 'row',
         alignItems: 'flex-start',

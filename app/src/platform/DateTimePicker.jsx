@@ -30,7 +30,13 @@ function AndroidPicker({ mode, value, onConfirm, onCancel }) {
 function IosPicker({ mode, value, label, onConfirm, onCancel }) {
     const [selectedDate, setSelectedDate] = useState(value);
     return (
-        <ConfirmDialog title={label} confirmLabel="Done" onConfirm={() => onConfirm(selectedDate)} onCancel={onCancel}>
+        <ConfirmDialog
+            title={label}
+            confirmLabel="Done"
+            onConfirm={() => onConfirm(selectedDate)}
+            onCancel={onCancel}
+            style={styles.dialog}
+        >
             <NativePicker
                 accessibilityLabel={`Choose a ${mode}`}
                 mode={mode}
@@ -47,5 +53,7 @@ function IosPicker({ mode, value, label, onConfirm, onCancel }) {
 export const DateTimePicker = Platform.select({ android: AndroidPicker, ios: IosPicker });
 
 const styles = StyleSheet.create({
+    // UIDatePicker does not shrink, so on the narrowest phones the dialog extends into the gutter.
+    dialog: { minWidth: 320 },
     picker: { alignSelf: 'center' },
 });

@@ -13,7 +13,8 @@ import { formatDayAndTime } from '../../utils/dateFormats.js';
 import { formatMemberName } from '../../utils/textFormats.js';
 import { describeTaskEvent } from './describeTaskEvent.js';
 
-const EVENT_PAGE_SIZE = 20;
+const INITIAL_EVENT_COUNT = 20;
+const EVENT_PAGE_SIZE = 50;
 
 const TimelineEntry = memo(function TimelineEntry({ event, context, isLast }) {
     const styles = useStyles();
@@ -65,7 +66,7 @@ function HistoryFallback({ hasLoadFailed }) {
 
 /** State changes, edits and comments, oldest first. Until `isHistoryLoaded`, `events` holds only pending ones. */
 export function TaskTimeline({ events, isHistoryLoaded, hasLoadFailed, context }) {
-    const [visibleCount, setVisibleCount] = useState(EVENT_PAGE_SIZE);
+    const [visibleCount, setVisibleCount] = useState(INITIAL_EVENT_COUNT);
     const visibleEvents = events.slice(-visibleCount);
     return (
         <Card title="Activity">
@@ -74,7 +75,7 @@ export function TaskTimeline({ events, isHistoryLoaded, hasLoadFailed, context }
                 <AppButton
                     variant="secondary"
                     label={`Show earlier (${events.length - visibleCount})`}
-                    onPress={() => setVisibleCount(2 * visibleCount)}
+                    onPress={() => setVisibleCount(visibleCount + EVENT_PAGE_SIZE)}
                 />
             )}
             {visibleEvents.length > 0 && (
