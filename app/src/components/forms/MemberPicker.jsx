@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useMembers } from '../../hooks/useMembers.js';
 import { useSearchResults } from '../../hooks/useSearchResults.js';
 import { useSession } from '../../hooks/useSession.js';
@@ -9,6 +9,18 @@ import { PickerModal, PickerOption } from './PickerModal.jsx';
 function getMemberSearchText(member) {
     return `${member.display_name} ${member.username}`;
 }
+
+const MemberOption = memo(function MemberOption({ member, isCurrentMember, onSelect, ...optionProps }) {
+    return (
+        <PickerOption
+            {...optionProps}
+            label={formatMemberName(member)}
+            description={isCurrentMember ? 'You' : member.username}
+            leading={<MemberAvatar member={member} size={40} />}
+            onPress={() => onSelect(member.id)}
+        />
+    );
+});
 
 /**
  * Lists the members that were selected when it opened, then the signed-in member, then the others. An inactive member
@@ -27,6 +39,13 @@ export function MemberPicker({
     const currentMemberId = useSession().member.id;
     const [searchText, setSearchText] = useState('');
     const [initialIds] = useState(() => new Set(selectedIds));
+
+    // onSelect changes with the selection. A stable callback lets a tap re-render only its own row.
+    const onSelectRef = useRef(onSelect);
+    useLayoutEffect(() => {
+        onSelectRef.current = onSelect;
+    });
+    const selectMember = useCallback((memberId) => onSelectRef.current(memberId), []);
 
     const candidates = useMemo(() => {
         function getRank({ id }) {
@@ -48,13 +67,12 @@ export function MemberPicker({
             onClose={onClose}
             data={useSearchResults(candidates, getMemberSearchText, searchText)}
             renderItem={({ item: member }) => (
-                <PickerOption
-                    label={formatMemberName(member)}
-                    description={member.id === currentMemberId ? 'You' : member.username}
-                    leading={<MemberAvatar member={member} size={40} />}
+                <MemberOption
+                    member={member}
+                    isCurrentMember={member.id === currentMemberId}
                     isMultiple={isMultiple}
                     isSelected={selectedIds.includes(member.id)}
-                    onPress={() => onSelect(member.id)}
+                    onSelect={selectMember}
                 />
             )}
         />
