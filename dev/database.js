@@ -62,13 +62,28 @@ export function getDatabaseUrl(name) {
     return url.href;
 }
 
-/** Creates the database `name` unless it exists, and returns its URL. */
+/** Creates the database `name` unless it exists. */
 export async function ensureDatabase(name) {
     const { rowCount } = await queryServer('SELECT FROM pg_database WHERE datname = $1', [name]);
     if (rowCount === 0) {
         await createDatabase(name);
     }
-    return getDatabaseUrl(name);
+}
+
+/** Throws a CommandError unless the role of DATABASE_URL has the privileges of the owner of the database `name`. */
+export async function assertDatabaseOwnership(name) {
+    const { rows } = await queryServer(
+        `SELECT current_user AS role, pg_get_userbyid(datdba) AS owner
+         FROM pg_database WHERE datname = $1 AND NOT pg_has_role(datdba, 'USAGE')`,
+        [name],
+    );
+    if (rows.length > 0) {
+        const [{ role, owner }] = rows;
+        throw new CommandError(
+            `PostgreSQL role "${role}" does not own database "${name}". ` +
+                `Set DEV_DATABASE_NAME to a new name, or set DATABASE_URL to its owner, "${owner}".`,
+        );
+    }
 }
 
 /** Creates an empty database with a unique name, and returns `{ databaseUrl, drop }`. */

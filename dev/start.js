@@ -5,7 +5,7 @@ import { loadCoreConfig } from '@crewdue/server/config';
 import { openDatabase } from '@crewdue/server/database/openDatabase';
 import { CommandError, runCommand } from '@crewdue/server/runCommand';
 
-import { ensureDatabase, getDatabaseUrl } from './database.js';
+import { assertDatabaseOwnership, ensureDatabase, getDatabaseUrl } from './database.js';
 import { DEMO_ACCOUNTS, DEMO_ORGANISATION_NAME, DEMO_PASSWORD } from './demo/accounts.js';
 import { isSeedingRequired, seedDemoOrganisation } from './demo/seed.js';
 import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from './expoCli.js';
@@ -32,7 +32,10 @@ function buildApiEnvironment(host) {
 
 async function prepareDatabase(config) {
     await ensureDatabase(databaseName);
-    const pool = await openDatabase(config);
+    const pool = await openDatabase(config).catch(async (error) => {
+        await assertDatabaseOwnership(databaseName);
+        throw error;
+    });
     if (await isSeedingRequired(pool)) {
         console.log(`Seeding the demo organisation into ${databaseName}`);
         await seedDemoOrganisation({ pool, config, now: new Date() });
