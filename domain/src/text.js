@@ -47,3 +47,8 @@ export function foldSearchText(text) {
 export function matchesSearchText(text, searchText) {
     return foldSearchText(text).includes(foldSearchText(searchText));
 }
+
+/** Orders by code unit, which for UUIDs and UTC timestamps is the order of PostgreSQL. */
+export function compareStrings(left, right) {
+    return Number(left > right) - Number(left < right);
+}

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { diffIdLists } from '@crewdue/domain/idLists';
 import { canEditMeeting, canOpenMeeting, canRespondToMeeting } from '@crewdue/domain/meetings/permissions';
 import {
     classifyMeetingResponse,
@@ -31,7 +32,7 @@ import { notifyMembers } from './notificationRoutes.js';
 import { slicePage } from './paging.js';
 
 function saveMeeting(database, request, meeting, previousAttendeeIds) {
-    const addedIds = listAttendeeIds(meeting).filter((id) => !previousAttendeeIds.includes(id));
+    const { addedIds } = diffIdLists(previousAttendeeIds, listAttendeeIds(meeting));
     requireActiveMembers(database, 'attendee_ids', addedIds);
     database.meetings.set(meeting.id, meeting);
     notifyMembers(database, request, addedIds, 'meeting_invite', meeting);

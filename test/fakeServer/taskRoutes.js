@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { diffIdLists } from '@crewdue/domain/idLists';
 import { foldProjectName } from '@crewdue/domain/projects/rules';
 import { compareTasks, matchesTaskFilter } from '@crewdue/domain/tasks/filter';
 import { canEditTask, canOpenTask } from '@crewdue/domain/tasks/permissions';
@@ -50,7 +51,7 @@ function resolveProjectName({ projects }, fields) {
 /** Stores `task` with one event, notifies its new assignees, and returns the event. */
 function saveTask(database, request, task, eventDetails) {
     const previousIds = database.tasks.get(task.id)?.assignee_ids ?? [];
-    const addedIds = task.assignee_ids.filter((id) => !previousIds.includes(id));
+    const { addedIds } = diffIdLists(previousIds, task.assignee_ids);
     requireActiveMembers(database, 'assignee_ids', addedIds);
     const origin = { id: randomUUID(), task_id: task.id, actor_id: request.actor.id, at: request.now.toISOString() };
     const event = buildTaskEvent({ ...origin, ...eventDetails });

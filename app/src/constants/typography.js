@@ -11,7 +11,6 @@ export const TEXT_VARIANTS = {
     title: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 20, lineHeight: 28 },
     subtitle: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 18, lineHeight: 26 },
     heading: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 16, lineHeight: 24 },
-    bodyLarge: { fontFamily: FONT_FAMILIES.regular, fontSize: 16, lineHeight: 24 },
     body: { fontFamily: FONT_FAMILIES.regular, fontSize: 14, lineHeight: 21 },
     bodyMedium: { fontFamily: FONT_FAMILIES.medium, fontSize: 14, lineHeight: 21 },
     bodyStrong: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 14, lineHeight: 21 },

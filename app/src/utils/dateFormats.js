@@ -21,7 +21,7 @@ export function formatCalendarDay(date, now) {
 }
 
 /** "Yesterday", "Today", "Tomorrow" or "Mon 11 Jan". */
-export function formatRelativeDay(date, now) {
+function formatRelativeDay(date, now) {
     return RELATIVE_DAY_NAMES[differenceInCalendarDays(date, now)] ?? formatCalendarDay(date, now);
 }
 

@@ -1,3 +1,5 @@
+import { compareStrings } from '../text.js';
+
 export const MEETING_STATES = ['scheduled', 'held', 'postponed', 'cancelled'];
 export const ATTENDEE_RESPONSES = ['pending', 'accepted', 'declined'];
 
@@ -43,5 +45,5 @@ export function matchesMeetingFilter(meeting, { overlap_from: overlapFrom, overl
 /** The order of `GET /meetings`. */
 export function compareMeetings(left, right) {
     const startDifferenceMs = Date.parse(left.start_at) - Date.parse(right.start_at);
-    return startDifferenceMs || Number(left.id > right.id) - Number(left.id < right.id);
+    return startDifferenceMs || compareStrings(left.id, right.id);
 }

@@ -1,4 +1,4 @@
-import { matchesSearchText } from '../text.js';
+import { compareStrings, matchesSearchText } from '../text.js';
 import { canOpenTask } from './permissions.js';
 import { TASK_PRIORITIES, isTaskCompletedOnTime, isTaskOpen, isPastDue } from './rules.js';
 
@@ -54,10 +54,6 @@ export function matchesTaskFilter(task, filter, context) {
                 !isFilterValueSet(filter[parameter]) || predicate(task, filter[parameter], context),
         )
     );
-}
-
-function compareStrings(left, right) {
-    return Number(left > right) - Number(left < right);
 }
 
 /** The order of `GET /tasks`: open tasks by due time, priority and id, then closed tasks, last updated first. */

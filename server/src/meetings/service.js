@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { diffIdLists } from '@crewdue/domain/idLists';
 import { canEditMeeting, canRespondToMeeting } from '@crewdue/domain/meetings/permissions';
 import { classifyMeetingResponse, listAttendeeIds } from '@crewdue/domain/meetings/rules';
 import {
@@ -40,16 +41,6 @@ async function lockEditableMeeting(context, meetingId) {
     return meeting;
 }
 
-function diffAttendees(previousMeeting, meeting) {
-    const previousIds = listAttendeeIds(previousMeeting);
-    const ids = listAttendeeIds(meeting);
-    return {
-        addedIds: ids.filter((id) => !previousIds.includes(id)),
-        keptIds: ids.filter((id) => previousIds.includes(id)),
-        removedIds: previousIds.filter((id) => !ids.includes(id)),
-    };
-}
-
 export async function createMeeting(context, body) {
     const { transaction, actor, now } = context;
     const meeting = buildMeeting({ ...body, id: body.id ?? randomUUID() }, { organiserId: actor.id, now });
@@ -78,7 +69,7 @@ export async function editMeeting(context, meetingId, patch) {
     }
 
     const changes = computeMeetingChanges(previousMeeting, patch);
-    const attendeeDiff = diffAttendees(previousMeeting, meeting);
+    const attendeeDiff = diffIdLists(listAttendeeIds(previousMeeting), listAttendeeIds(meeting));
     await insertAttendees(transaction, actor.organisation, meetingId, attendeeDiff.addedIds);
     transaction.enqueue(buildAttendeesUpdate(meeting));
     transaction.enqueue(buildMeetingUpdate(meeting));

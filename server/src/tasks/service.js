@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { diffIdLists } from '@crewdue/domain/idLists';
 import { clampOccurredAt, isDueAfterStart } from '@crewdue/domain/tasks/rules';
 import { applyTaskPatch, buildTask, computeTaskChanges } from '@crewdue/domain/tasks/writes';
 import { computeNextUpdatedAt } from '@crewdue/domain/updatedAt';
@@ -15,13 +16,6 @@ async function resolveProjectName({ transaction, actor }, fields) {
         return fields;
     }
     return { ...fields, project_id: await findOrInsertProject(transaction, actor.org_id, fields.project_name) };
-}
-
-function diffAssignees(previousTask, task) {
-    return {
-        addedIds: task.assignee_ids.filter((id) => !previousTask.assignee_ids.includes(id)),
-        removedIds: previousTask.assignee_ids.filter((id) => !task.assignee_ids.includes(id)),
-    };
 }
 
 export async function createTask(context, body) {
@@ -51,7 +45,7 @@ export async function editTask(context, taskId, body) {
     }
 
     const changes = computeTaskChanges(previousTask, patch);
-    const assigneeDiff = diffAssignees(previousTask, task);
+    const assigneeDiff = diffIdLists(previousTask.assignee_ids, task.assignee_ids);
     const event = buildActorEvent(context, task, { kind: 'edited', changes });
     await updateTaskFields(context.transaction, task, event, assigneeDiff);
     await notifyTaskEdited(context, task, changes, assigneeDiff);

@@ -2,7 +2,7 @@ import { getDayAgenda } from '@crewdue/domain/calendar/agenda';
 import { formatDayKey } from '@crewdue/domain/calendar/days';
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AddButton } from '../../components/AddButton.jsx';
 import { AppButton } from '../../components/AppButton.jsx';
@@ -23,9 +23,6 @@ import { selectCalendarDay, useCalendarStore } from '../../stores/calendarStore.
 import { MeetingListItem } from './MeetingListItem.jsx';
 import { MonthGrid } from './MonthGrid.jsx';
 import { useMonthAgendas } from './useMonthAgendas.js';
-
-// Another day replaces all rows, and the grid above them must stay where it is.
-const SCROLL_ANCHORING = { disabled: true };
 
 function getItemType(item) {
     return item.organiser_id ? 'meeting' : 'task';
@@ -51,9 +48,6 @@ export function CalendarScreen({ navigation }) {
     const items = useMemo(() => [...agenda.meetings, ...agenda.tasks], [agenda]);
     const isToday = isSameDay(selectedDay, now);
 
-    // The screen unmounts at sign-out, and the next member starts on today.
-    useEffect(() => selectToday, []);
-
     function renderItem({ item }) {
         return getItemType(item) === 'meeting' ? (
             <MeetingListItem meeting={item} member={member} now={now} />
@@ -69,7 +63,6 @@ export function CalendarScreen({ navigation }) {
                 renderItem={renderItem}
                 keyExtractor={getItemKey}
                 getItemType={getItemType}
-                maintainVisibleContentPosition={SCROLL_ANCHORING}
                 onRefresh={refreshAll}
                 ListEmptyComponent={
                     <QueryFallback status={status} onRetry={refreshAll}>
