@@ -1,7 +1,7 @@
 import { API_MARKER_HEADER } from '@crewdue/domain/apiMarker';
 import cors from '@fastify/cors';
 
-import { pushInboxRoutes } from './fakes/pushInbox.js';
+import { registerPushInboxRoutes } from './fakes/pushInbox.js';
 
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
@@ -14,5 +14,5 @@ export function registerBrowserSupport(server) {
         exposedHeaders: ['Retry-After', API_MARKER_HEADER],
         maxAge: PREFLIGHT_MAX_AGE_SECONDS,
     });
-    server.register(pushInboxRoutes);
+    server.register(registerPushInboxRoutes);
 }

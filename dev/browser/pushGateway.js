@@ -49,15 +49,15 @@ export function createBrowserPushGateway({ apiBaseUrl }) {
     }
 
     function onReceive(handler) {
-        const listener = (event) => handler(event.detail);
-        window.addEventListener(PUSH_EVENT_TYPE, listener);
+        const handlePushEvent = (event) => handler(event.detail);
+        window.addEventListener(PUSH_EVENT_TYPE, handlePushEvent);
         const intervalId = setInterval(pollInbox, POLLING_INTERVAL_MS);
         if (window.crewdueLaunchPush) {
             handler(window.crewdueLaunchPush);
             delete window.crewdueLaunchPush;
         }
         return () => {
-            window.removeEventListener(PUSH_EVENT_TYPE, listener);
+            window.removeEventListener(PUSH_EVENT_TYPE, handlePushEvent);
             clearInterval(intervalId);
         };
     }

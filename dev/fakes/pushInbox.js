@@ -2,7 +2,7 @@
  * Fastify plugin that stands in for Apple's and Google's push services: it gives each message of the fake PushSender,
  * once, to the browser tab that has the message's token.
  */
-export async function pushInboxRoutes(server) {
+export async function registerPushInboxRoutes(server) {
     const deliveredMessages = new WeakSet();
 
     server.get('/dev/pushes/:token', { logLevel: 'silent' }, async (request) => {

@@ -1,11 +1,11 @@
-import { jobRunner } from './jobs/jobRunner.js';
+import { registerJobRunner } from './jobs/jobRunner.js';
 import { syncAccountsAndLog } from './members/accountSync.js';
 import { CommandError } from './runCommand.js';
 
 // Longer than a sign-in or a statement can take.
 const DRAIN_TIMEOUT_MS = 15_000;
 
-async function shutDown(server, signal) {
+async function shutDownServer(server, signal) {
     server.log.info({ signal }, 'Shutting down after the requests in flight');
     // close() ends only the keep-alive connections that are idle at that moment, and would wait for the others.
     setInterval(() => server.server.closeIdleConnections(), 50).unref();
@@ -30,14 +30,14 @@ async function listenOnConfiguredAddress(server) {
 export async function startServer(server) {
     server.pool.on('error', (error) => server.log.warn({ err: error }, 'An idle database connection was lost'));
     await syncAccountsAndLog(server);
-    server.register(jobRunner);
+    server.register(registerJobRunner);
     await server.ready();
 
     // A terminal and npm can each deliver the same signal.
     let shutdown;
     for (const signal of ['SIGINT', 'SIGTERM']) {
         process.on(signal, () => {
-            shutdown ??= shutDown(server, signal);
+            shutdown ??= shutDownServer(server, signal);
         });
     }
     await listenOnConfiguredAddress(server);

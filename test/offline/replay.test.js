@@ -104,7 +104,7 @@ test('Retry-After outlasts a refresh, a reconnection and a new write', async (co
     server.setSwitches({});
     device.setNetwork(false);
     device.setNetwork(true);
-    await device.dataLayer.synchronise();
+    await device.dataLayer.refreshAll();
     await device.actions.enqueueTaskComment(task, 'Finished');
 
     await advanceTime(60);

@@ -12,7 +12,7 @@ export class RequestError extends Error {
     }
 }
 
-/** Returns whether the API refused a request for good. After any other failure the same request can still succeed. */
+/** Returns whether the API rejected a request permanently. After any other failure a retry can succeed. */
 export function isRejection({ status }) {
     return status >= 400 && status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status);
 }

@@ -14,7 +14,7 @@ export function useApiClient() {
 
 /** Returns an async function that sends what is queued and reloads what is on screen. It never rejects. */
 export function useRefreshAll() {
-    return useDataLayer().synchronise;
+    return useDataLayer().refreshAll;
 }
 
 /** A screen that is not focused neither refreshes nor re-renders, and refreshes when it is focused again. */

@@ -14,7 +14,7 @@ function observeAppState(dataLayer) {
     const subscription = AppState.addEventListener('change', (appState) => {
         focusManager.setFocused(appState === 'active');
         if (appState === 'active') {
-            dataLayer.synchronise();
+            dataLayer.refreshAll();
         } else {
             dataLayer.sessionStore.getState().memberScope?.flushCache();
         }
@@ -44,9 +44,9 @@ export function DataProvider({ platformModules, onEditAgain, children }) {
     const handleEditAgain = useEffectEvent(onEditAgain);
 
     useEffect(() => {
-        dataLayer.start({ onEditAgain: (request) => handleEditAgain(request) });
+        dataLayer.startDataLayer({ onEditAgain: (request) => handleEditAgain(request) });
         return () => {
-            dataLayer.stop();
+            dataLayer.stopDataLayer();
         };
     }, [dataLayer]);
     useEffect(() => observeAppState(dataLayer), [dataLayer]);

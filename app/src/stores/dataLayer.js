@@ -24,7 +24,7 @@ export function createDataLayer({ httpConfig, tokenStorage, networkMonitor, stor
     const connection = createConnection({
         networkMonitor,
         probeServer: () => checkHealth(createClient()),
-        onReconnect: synchronise,
+        onReconnect: refreshAll,
     });
     let onEditAgain = null;
 
@@ -48,7 +48,7 @@ export function createDataLayer({ httpConfig, tokenStorage, networkMonitor, stor
 
     async function closeSession(credentialChanges, removeData) {
         const { memberScope } = sessionStore.getState();
-        const closing = memberScope.close();
+        const closing = memberScope.closeScope();
         sessionStore.setState(SIGNED_OUT_STATE);
         dismissAllToasts();
         selectCalendarDay(null);
@@ -124,7 +124,7 @@ export function createDataLayer({ httpConfig, tokenStorage, networkMonitor, stor
     }
 
     /** Sends what is queued and reloads what is on screen. */
-    async function synchronise() {
+    async function refreshAll() {
         const { memberScope } = sessionStore.getState();
         memberScope?.replayer.resumeReplay();
         await Promise.all([refreshSession(), memberScope?.queryClient.invalidateQueries()]);
@@ -134,7 +134,7 @@ export function createDataLayer({ httpConfig, tokenStorage, networkMonitor, stor
         const { memberScope } = sessionStore.getState();
         connection.stopMonitoring();
         sessionStore.setState(sessionStore.getInitialState());
-        await memberScope?.close();
+        await memberScope?.closeScope();
     }
 
     return {
@@ -142,9 +142,9 @@ export function createDataLayer({ httpConfig, tokenStorage, networkMonitor, stor
         connectionStore: connection.store,
         signIn: (signInFields) => runSerially(() => signIn(signInFields)),
         signOut: () => runSerially(signOut),
-        start: (callbacks) => runSerially(() => startDataLayer(callbacks)),
-        stop: () => runSerially(stopDataLayer),
+        startDataLayer: (callbacks) => runSerially(() => startDataLayer(callbacks)),
+        stopDataLayer: () => runSerially(stopDataLayer),
         refreshSession,
-        synchronise,
+        refreshAll,
     };
 }

@@ -46,11 +46,11 @@ export async function openMemberScope({ memberId, getMember, apiClient, storage,
     }
 
     /** Stops all activity at once, and resolves when storage is no longer written to. */
-    async function close() {
-        replayer.stop();
+    async function closeScope() {
+        replayer.stopReplay();
         queryClient.cancelQueries();
-        await writeQueue.close();
-        await cachePersister.stop();
+        await writeQueue.closeQueue();
+        await cachePersister.stopPersister();
         queryClient.clear();
     }
 
@@ -67,7 +67,7 @@ export async function openMemberScope({ memberId, getMember, apiClient, storage,
         discardQueuedWrite,
         editAgain,
         flushCache,
-        close,
+        closeScope,
         removeCache: () => memberStorage.removeEntries(CACHE_KEY_PREFIX),
         removeAllData: () => memberStorage.removeEntries(''),
     };

@@ -63,7 +63,7 @@ function hasQuota(attempts) {
 function tryReserveAttempt({ pool, clock }, caller) {
     return withTransaction(pool, async (transaction) => {
         const now = clock.now();
-        transaction.enqueue(buildAdvisoryLock('sign_in_attempts'));
+        transaction.enqueueStatement(buildAdvisoryLock('sign_in_attempts'));
         const rows = await listRelatedAttempts(transaction, caller, new Date(now - CRM_WINDOW_MS));
         const attempts = rows.map((row) => {
             const ageMs = Math.max(0, now - Date.parse(row.updated_at));

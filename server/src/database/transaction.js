@@ -7,9 +7,9 @@ const ROLLBACK = sql`ROLLBACK`;
 /**
  * Runs `work(transaction)` in one transaction and returns its result after the commit.
  *
- * `transaction.query` is pg's. `transaction.enqueue(statement)` sends a statement without waiting for its result; if
- * it fails, the transaction rolls back and that error is thrown. Connections are pipelined, so BEGIN shares a round
- * trip with the first statement, and trailing enqueued statements share one with COMMIT.
+ * `transaction.query` is pg's. `transaction.enqueueStatement(statement)` sends a statement without waiting for its
+ * result; if it fails, the transaction rolls back and that error is thrown. Connections are pipelined, so BEGIN shares
+ * a round trip with the first statement, and trailing enqueued statements share one with COMMIT.
  */
 export async function withTransaction(pool, work) {
     const client = await pool.connect();
@@ -24,7 +24,7 @@ export async function withTransaction(pool, work) {
         return client.query(...queryArguments);
     }
 
-    function enqueue(statement) {
+    function enqueueStatement(statement) {
         query(statement, (error) => {
             enqueuedStatementError ??= error;
         });
@@ -37,8 +37,8 @@ export async function withTransaction(pool, work) {
 
     let mustDiscardClient = false;
     try {
-        enqueue(BEGIN);
-        const result = await work({ query, enqueue });
+        enqueueStatement(BEGIN);
+        const result = await work({ query, enqueueStatement });
         // PostgreSQL answers the COMMIT of a failed transaction with ROLLBACK instead of an error.
         if (enqueuedStatementError || (await endTransaction(COMMIT)).command !== 'COMMIT') {
             throw new Error('The transaction was rolled back because one of its statements failed');

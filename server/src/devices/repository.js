@@ -1,8 +1,8 @@
 import { sql } from '../database/sql.js';
 
 /** Makes `push_token` the one device of `session_id`, and takes the token from any other session that had it. */
-export async function upsertDevice(client, { member_id, session_id, push_token, platform, updated_at }) {
-    await client.query(sql`
+export async function upsertDevice(database, { member_id, session_id, push_token, platform, updated_at }) {
+    await database.query(sql`
         WITH replaced AS (DELETE FROM devices WHERE session_id = ${session_id} AND push_token <> ${push_token})
         INSERT INTO devices (member_id, session_id, push_token, platform, updated_at)
         SELECT ${member_id}, id, ${push_token}, ${platform}, ${updated_at}
@@ -15,12 +15,12 @@ export async function upsertDevice(client, { member_id, session_id, push_token, 
             updated_at = excluded.updated_at`);
 }
 
-export async function listDevices(client, memberId) {
-    const { rows } = await client.query(sql`
+export async function listDevices(database, memberId) {
+    const { rows } = await database.query(sql`
         SELECT id, push_token, platform FROM devices WHERE member_id = ${memberId}`);
     return rows;
 }
 
-export async function deleteDevice(client, deviceId) {
-    await client.query(sql`DELETE FROM devices WHERE id = ${deviceId}`);
+export async function deleteDevice(database, deviceId) {
+    await database.query(sql`DELETE FROM devices WHERE id = ${deviceId}`);
 }

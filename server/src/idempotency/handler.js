@@ -26,7 +26,7 @@ async function runOnce(pool, identity, now, runWrite) {
     try {
         return await withTransaction(pool, async (transaction) => {
             const response = await runWrite(transaction);
-            transaction.enqueue(buildRecordInsert(identity, response, now));
+            transaction.enqueueStatement(buildRecordInsert(identity, response, now));
             return response;
         });
     } catch (error) {

@@ -41,7 +41,7 @@ function createSchedulerClient({ pool, log }) {
 }
 
 /** Fastify plugin that runs deliveries and `scheduledJobs` from when the server is ready until it closes. */
-export async function jobRunner(server, { scheduledJobs = SCHEDULED_JOBS }) {
+export async function registerJobRunner(server, { scheduledJobs = SCHEDULED_JOBS }) {
     const isScheduling = scheduledJobs.length > 0;
     const client = isScheduling ? createSchedulerClient(server) : server.pool;
     const boss = createBoss(client, { ...BOSS_OPTIONS, schedule: isScheduling });

@@ -48,6 +48,8 @@ export async function getVisibleMeeting(database, actor, meetingId) {
 
 export function lockVisibleMeeting({ transaction, actor }, meetingId) {
     // A statement that waits for the lock keeps its snapshot, so the attendees are read by a second one.
-    transaction.enqueue(sql`SELECT FROM meetings WHERE id = ${meetingId} AND org_id = ${actor.org_id} FOR UPDATE`);
+    transaction.enqueueStatement(
+        sql`SELECT FROM meetings WHERE id = ${meetingId} AND org_id = ${actor.org_id} FOR UPDATE`,
+    );
     return getVisibleMeeting(transaction, actor, meetingId);
 }

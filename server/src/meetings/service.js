@@ -71,8 +71,8 @@ export async function editMeeting(context, meetingId, patch) {
     const changes = computeMeetingChanges(previousMeeting, patch);
     const attendeeDiff = diffIdLists(listAttendeeIds(previousMeeting), listAttendeeIds(meeting));
     await insertAttendees(transaction, actor.organisation, meetingId, attendeeDiff.addedIds);
-    transaction.enqueue(buildAttendeesUpdate(meeting));
-    transaction.enqueue(buildMeetingUpdate(meeting));
+    transaction.enqueueStatement(buildAttendeesUpdate(meeting));
+    transaction.enqueueStatement(buildMeetingUpdate(meeting));
     await notifyMeetingEdited(context, {
         previousMeeting,
         meeting,
@@ -85,7 +85,7 @@ export async function editMeeting(context, meetingId, patch) {
 
 export async function softDeleteMeeting(context, meetingId) {
     const meeting = await lockEditableMeeting(context, meetingId);
-    context.transaction.enqueue(
+    context.transaction.enqueueStatement(
         buildMeetingSoftDelete(meetingId, computeNextUpdatedAt(meeting.updated_at, context.now)),
     );
     await notifyMeetingDeleted(context, meeting);
@@ -110,7 +110,7 @@ export async function recordMeetingResponse(context, meetingId, body) {
         return meeting;
     }
 
-    transaction.enqueue(buildAttendeesUpdate(meeting));
+    transaction.enqueueStatement(buildAttendeesUpdate(meeting));
     if (body.response === 'declined') {
         await notifyMeetingDeclined(context, meeting);
     }

@@ -73,7 +73,7 @@ export async function syncAccounts({ pool, accountDirectory, clock }) {
         const members = await listMirroredColumns(pool, organisation.id);
         const accounts = await listVerifiedAccounts(accountDirectory, members);
         const counts = await withTransaction(pool, async (transaction) => {
-            transaction.enqueue(MIRROR_LOCK);
+            transaction.enqueueStatement(MIRROR_LOCK);
             // If a sign-in or another sync changed a member meanwhile, this listing may be the older one.
             if (!isDeepStrictEqual(await listMirroredColumns(transaction, organisation.id), members)) {
                 return null;
@@ -105,7 +105,7 @@ export async function syncAccountsAndLog(server) {
  */
 export async function findOrInsertMember(transaction, account) {
     const organisation = await getPrimaryOrganisation(transaction);
-    transaction.enqueue(MIRROR_LOCK);
+    transaction.enqueueStatement(MIRROR_LOCK);
     const member = await findMemberByCrmId(transaction, organisation.id, account.crm_id);
     if (member) {
         return member;

@@ -24,8 +24,8 @@ export function buildPushedNotificationInsert(notifications, now) {
 }
 
 /** Resolves to the notification if it is still unread and its member still receives pushes. */
-export async function findPushableNotification(client, notificationId) {
-    const { rows } = await client.query(sql`
+export async function findPushableNotification(database, notificationId) {
+    const { rows } = await database.query(sql`
         SELECT member_id, target_type, target_id, title, body
         FROM notifications
         JOIN ${RECIPIENTS} AS recipients ON recipients.id = member_id
@@ -34,11 +34,11 @@ export async function findPushableNotification(client, notificationId) {
 }
 
 /** Lists up to `rowLimit` notifications, newest first, after `cursorKey`: `[created_at, sequence_number]` or null. */
-export async function listNotifications(client, memberId, cursorKey, rowLimit) {
+export async function listNotifications(database, memberId, cursorKey, rowLimit) {
     const cursorCondition = cursorKey
         ? sql`(created_at, sequence_number) < (${cursorKey[0]}, ${cursorKey[1]})`
         : sql`true`;
-    const { rows } = await client.query(sql`
+    const { rows } = await database.query(sql`
         SELECT id, member_id, kind, target_type, target_id, title, body, read, created_at, sequence_number
         FROM notifications
         WHERE member_id = ${memberId} AND ${cursorCondition}
@@ -47,22 +47,22 @@ export async function listNotifications(client, memberId, cursorKey, rowLimit) {
     return rows;
 }
 
-export async function countUnreadNotifications(client, memberId) {
-    const { rows } = await client.query(sql`
+export async function countUnreadNotifications(database, memberId) {
+    const { rows } = await database.query(sql`
         SELECT count(*) FROM notifications WHERE member_id = ${memberId} AND NOT read`);
     return rows[0].count;
 }
 
 /** Resolves to whether `memberId` has that notification. */
-export async function markNotificationRead(client, memberId, notificationId) {
-    const { rowCount } = await client.query(sql`
+export async function markNotificationRead(database, memberId, notificationId) {
+    const { rowCount } = await database.query(sql`
         UPDATE notifications SET read = true WHERE id = ${notificationId} AND member_id = ${memberId}`);
     return rowCount > 0;
 }
 
 /** Marks the notifications created up to and including `latestCreatedAt`, or all of them when it is nullish. */
-export async function markNotificationsReadUpTo(client, memberId, latestCreatedAt) {
-    await client.query(sql`
+export async function markNotificationsReadUpTo(database, memberId, latestCreatedAt) {
+    await database.query(sql`
         UPDATE notifications SET read = true
         WHERE member_id = ${memberId} AND NOT read AND created_at <= ${latestCreatedAt ?? 'infinity'}`);
 }

@@ -31,6 +31,6 @@ export async function notifyMembers(transaction, actor, notifications, now) {
     const selected = selectOnePerRecipient(actor, notifications);
     const rendered = selected.some(hasZonedBody) ? await renderZonedBodies(transaction, selected) : selected;
     if (rendered.length > 0) {
-        transaction.enqueue(buildPushedNotificationInsert(rendered, now));
+        transaction.enqueueStatement(buildPushedNotificationInsert(rendered, now));
     }
 }

@@ -22,15 +22,15 @@ export const RECIPIENTS = sql`(
     WHERE members.active
 )`;
 
-export async function findPreferences(client, memberId) {
-    const { rows } = await client.query(sql`
+export async function findPreferences(database, memberId) {
+    const { rows } = await database.query(sql`
         SELECT push, email, sms, lead_minutes, timezone FROM preferences WHERE member_id = ${memberId}`);
     return rows[0] ?? DEFAULT_PREFERENCES;
 }
 
 /** Stores and returns the preferences. An undefined `timezone` keeps the stored one. */
-export async function upsertPreferences(client, memberId, { push, email, sms, lead_minutes, timezone }) {
-    const { rows } = await client.query(sql`
+export async function upsertPreferences(database, memberId, { push, email, sms, lead_minutes, timezone }) {
+    const { rows } = await database.query(sql`
         INSERT INTO preferences (member_id, push, email, sms, lead_minutes, timezone)
         VALUES (${memberId}, ${push}, ${email}, ${sms}, ${lead_minutes}, ${timezone})
         ON CONFLICT (member_id) DO UPDATE SET
@@ -44,8 +44,8 @@ export async function upsertPreferences(client, memberId, { push, email, sms, le
 }
 
 /** Resolves to a Map from the id of each active member among `memberIds` to that member's timezone. */
-export async function findRecipientTimezones(client, memberIds) {
-    const { rows } = await client.query(sql`
+export async function findRecipientTimezones(database, memberIds) {
+    const { rows } = await database.query(sql`
         SELECT id, timezone FROM ${RECIPIENTS} AS recipients WHERE id = ANY(${memberIds})`);
     return new Map(rows.map(({ id, timezone }) => [id, timezone]));
 }

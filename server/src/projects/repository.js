@@ -10,7 +10,7 @@ export async function listProjects(database, organisationId) {
 /** Returns the id of the project that `name` names, which is created if there is none. */
 export async function findOrInsertProject(transaction, organisationId, name) {
     // Two statements: only a new snapshot sees the row of a simultaneous insert that this one waited for.
-    transaction.enqueue(sql`
+    transaction.enqueueStatement(sql`
         INSERT INTO projects (org_id, name) VALUES (${organisationId}, ${name}) ON CONFLICT DO NOTHING`);
     const { rows } = await transaction.query(sql`
         SELECT id FROM projects

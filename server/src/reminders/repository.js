@@ -14,7 +14,7 @@ const CLAIM_BATCH_SIZE = 5000;
  * resolves to those reminders. Only the scan that inserts a reminder's 'in_app' row does so: concurrent scans send it
  * once, and a channel that is turned on later gets no backlog.
  */
-export async function claimDueReminders(client, now, configuredChannels) {
+export async function claimDueReminders(database, now, configuredChannels) {
     // The priority orders a queue round-robin by member, so one member's backlog precedes no other member's reminder.
     const jobRows = sql`
         SELECT ${JSON.stringify(REMINDER_QUEUES_BY_CHANNEL)}::jsonb ->> channel,
@@ -50,39 +50,39 @@ export async function claimDueReminders(client, now, configuredChannels) {
         SELECT target_type, target_id, target_at, title, location, kind, member_id, timezone
         FROM claimed
         ORDER BY target_at`;
-    const { rows } = await client.query(withCustomPlan(statement));
+    const { rows } = await database.query(withCustomPlan(statement));
     return rows;
 }
 
-export async function findPendingReminderLog(client, reminderLogId) {
-    const { rows } = await client.query(sql`
+export async function findPendingReminderLog(database, reminderLogId) {
+    const { rows } = await database.query(sql`
         SELECT id, target_type, target_id, target_at, member_id, kind, channel FROM reminder_logs
         WHERE id = ${reminderLogId} AND status = 'pending'`);
     return rows[0];
 }
 
 /** Resolves to the current data of the reminder of `log`, unless it or its channel is no longer valid at `now`. */
-export async function findValidReminder(client, log, now) {
-    const { rows } = await client.query(sql`
+export async function findValidReminder(database, log, now) {
+    const { rows } = await database.query(sql`
         SELECT * FROM ${selectReminderCandidates(now)} AS candidates
         WHERE target_type = ${log.target_type} AND target_id = ${log.target_id} AND target_at = ${log.target_at}
             AND member_id = ${log.member_id} AND kind = ${log.kind} AND ${log.channel} = ANY(channels)`);
     return rows[0];
 }
 
-export async function markReminderSent(client, reminderLogId, now) {
-    await client.query(sql`
+export async function markReminderSent(database, reminderLogId, now) {
+    await database.query(sql`
         UPDATE reminder_logs SET status = 'sent', sent_at = ${now}, attempt_count = attempt_count + 1
         WHERE id = ${reminderLogId}`);
 }
 
-export async function markReminderSkipped(client, reminderLogId) {
-    await client.query(sql`UPDATE reminder_logs SET status = 'skipped' WHERE id = ${reminderLogId}`);
+export async function markReminderSkipped(database, reminderLogId) {
+    await database.query(sql`UPDATE reminder_logs SET status = 'skipped' WHERE id = ${reminderLogId}`);
 }
 
 /** Counts a failed attempt, marks the log as failed if it was the last one, and resolves to the log's status. */
-export async function recordFailedAttempt(client, reminderLogId) {
-    const { rows } = await client.query(sql`
+export async function recordFailedAttempt(database, reminderLogId) {
+    const { rows } = await database.query(sql`
         UPDATE reminder_logs SET
             attempt_count = attempt_count + 1,
             status = CASE WHEN attempt_count + 1 < ${MAX_DELIVERY_ATTEMPTS} THEN 'pending' ELSE 'failed' END

@@ -9,7 +9,7 @@ import { claimDueReminders } from './repository.js';
 function enqueueReminderBatch(pool, now, channels) {
     return withTransaction(pool, async (transaction) => {
         const reminders = await claimDueReminders(transaction, now, channels);
-        transaction.enqueue(buildNotificationInsert(reminders.map(buildReminderNotification), now));
+        transaction.enqueueStatement(buildNotificationInsert(reminders.map(buildReminderNotification), now));
         return reminders.length;
     });
 }

@@ -38,7 +38,7 @@ async function changeTaskState(context, taskId, change) {
     const task = applyTaskStateChange(previousTask, change.to_state, now, at);
     const details = { kind: 'state_changed', from_state: fromState, to_state: task.state, at };
     const event = buildActorEvent(context, task, details);
-    transaction.enqueue(buildStateUpdate(task, event));
+    transaction.enqueueStatement(buildStateUpdate(task, event));
     await notifyTaskStateChanged(context, previousTask, task);
     return { event, task, previous_updated_at: previousUpdatedAt };
 }
@@ -53,7 +53,7 @@ async function addTaskComment(context, taskId, { text }) {
     }
 
     const event = buildActorEvent(context, task, { kind: 'comment', text });
-    context.transaction.enqueue(buildEventInsert(event));
+    context.transaction.enqueueStatement(buildEventInsert(event));
     await notifyTaskCommented(context, task, text);
     return { event, task, previous_updated_at: task.updated_at };
 }

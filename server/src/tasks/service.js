@@ -54,6 +54,6 @@ export async function editTask(context, taskId, body) {
 
 export async function softDeleteTask(context, taskId) {
     const task = await lockEditableTask(context, taskId);
-    context.transaction.enqueue(buildSoftDelete(taskId, computeNextUpdatedAt(task.updated_at, context.now)));
+    context.transaction.enqueueStatement(buildSoftDelete(taskId, computeNextUpdatedAt(task.updated_at, context.now)));
     await notifyTaskDeleted(context, task);
 }

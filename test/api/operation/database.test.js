@@ -53,8 +53,8 @@ test('a transaction with reads and then enqueued writes takes two round trips', 
 
     const result = await withTransaction(pool, async (transaction) => {
         await Promise.all([transaction.query(sql`SELECT 1`), transaction.query(sql`SELECT 2`)]);
-        transaction.enqueue(buildInsert(1));
-        transaction.enqueue(buildInsert(2));
+        transaction.enqueueStatement(buildInsert(1));
+        transaction.enqueueStatement(buildInsert(2));
         return 'result';
     });
 
@@ -64,19 +64,23 @@ test('a transaction with reads and then enqueued writes takes two round trips', 
 
 const TRANSACTION_FAULTS = [
     ['a thrown error', /thrown/, () => Promise.reject(new Error('thrown'))],
-    ['a failed last enqueued statement', { code: '23505' }, (transaction) => transaction.enqueue(buildInsert(1))],
+    [
+        'a failed last enqueued statement',
+        { code: '23505' },
+        (transaction) => transaction.enqueueStatement(buildInsert(1)),
+    ],
     [
         'a failed enqueued statement before a query',
         { code: '23505' },
         (transaction) => {
-            transaction.enqueue(buildInsert(1));
+            transaction.enqueueStatement(buildInsert(1));
             return transaction.query(sql`SELECT 3`);
         },
     ],
     [
         'a parameter that cannot be serialised',
         /BigInt/,
-        (transaction) => transaction.enqueue(buildInsert({ value: 1n })),
+        (transaction) => transaction.enqueueStatement(buildInsert({ value: 1n })),
     ],
     ['a caught statement error', /rolled back/, (transaction) => transaction.query(buildInsert(1)).catch(() => {})],
 ];
@@ -84,7 +88,7 @@ const TRANSACTION_FAULTS = [
 for (const [name, expectedError, injectFault] of TRANSACTION_FAULTS) {
     test(`${name} rolls the transaction back and leaves the pool usable`, async () => {
         const result = withTransaction(pool, (transaction) => {
-            transaction.enqueue(buildInsert(1));
+            transaction.enqueueStatement(buildInsert(1));
             return injectFault(transaction);
         });
 
@@ -97,7 +101,7 @@ for (const [name, expectedError, injectFault] of TRANSACTION_FAULTS) {
 test('a transaction refuses statements once it has ended', async () => {
     const transaction = await withTransaction(pool, (openTransaction) => openTransaction);
 
-    assert.throws(() => transaction.enqueue(buildInsert(1)), /already ended/);
+    assert.throws(() => transaction.enqueueStatement(buildInsert(1)), /already ended/);
 });
 
 test('statements have a timeout, which counts as unavailability, unlike a faulty statement', async () => {

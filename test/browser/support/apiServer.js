@@ -1,5 +1,5 @@
 import { registerBrowserSupport } from '@crewdue/dev/browserSupport.js';
-import { jobRunner } from '@crewdue/server/jobs/jobRunner';
+import { registerJobRunner } from '@crewdue/server/jobs/registerJobRunner';
 
 import { createTestServer } from '../../support/testServer.js';
 
@@ -9,7 +9,7 @@ export async function startApiServer({ configure, ...options } = {}) {
         ...options,
         async configure(server) {
             registerBrowserSupport(server);
-            server.register(jobRunner, { scheduledJobs: [] });
+            server.register(registerJobRunner, { scheduledJobs: [] });
             await configure?.(server);
         },
     });

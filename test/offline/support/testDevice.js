@@ -100,9 +100,9 @@ export function createTestDevice({ adapter = 'http', ...httpConfig }) {
         device.dataLayer = dataLayer;
         killApp = () => {
             isKilled = true;
-            return dataLayer.stop();
+            return dataLayer.stopDataLayer();
         };
-        await dataLayer.start({ onEditAgain: (request) => device.editAgainRequests.push(request) });
+        await dataLayer.startDataLayer({ onEditAgain: (request) => device.editAgainRequests.push(request) });
     }
 
     return device;

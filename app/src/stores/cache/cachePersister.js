@@ -111,11 +111,11 @@ export async function startCachePersister(queryClient, memberStorage) {
     });
 
     /** Resolves when no storage write is in progress. */
-    function stop() {
+    function stopPersister() {
         unsubscribe();
         clearTimeout(flushTimer);
         return runSerially(ignoreError);
     }
 
-    return { flushCache, stop };
+    return { flushCache, stopPersister };
 }

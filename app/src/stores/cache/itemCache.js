@@ -69,7 +69,7 @@ export function createItemCache({ queryClient, getMember }) {
         queryClient.setQueryData(queryKey, data, { updatedAt });
     }
 
-    /** Puts `item` into those of `listQueries` that it matches and takes it out of the others. A null `item` is gone. */
+    /** Inserts `item` into those of `listQueries` that it matches and removes it from the others. Null matches none. */
     function updateLists(listQueries, itemId, item) {
         for (const { queryKey, state } of listQueries) {
             const [, targetType, filter] = queryKey;
@@ -98,7 +98,7 @@ export function createItemCache({ queryClient, getMember }) {
         );
     }
 
-    /** Returns the page that `requestPage` resolves to, corrected by what the cache learned while it was in flight. */
+    /** Returns the page that `requestPage` resolves to, merged with the cache updates made while it was in flight. */
     async function loadCurrentPage(targetType, filter, requestPage) {
         const knownResultCount = writeResults[targetType].length;
         let pagedData = { pages: [await requestPage()] };

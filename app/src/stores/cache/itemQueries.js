@@ -26,7 +26,7 @@ export function buildListQuery(itemCache, targetType, filter, { pageSize = DEFAU
     };
 }
 
-/** The query's data is `{ item, events }`, with a null `item` after a 404. Cached lists receive what it learns. */
+/** The query's data is `{ item, events }`, with a null `item` after a 404. A load also updates the cached lists. */
 export function buildDetailQuery(itemCache, targetType, targetId) {
     async function loadDetail(apiClient, signal) {
         const { item, events } = await readItemDetail(apiClient, targetType, targetId, signal).catch((error) => {

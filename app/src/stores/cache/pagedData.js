@@ -8,7 +8,7 @@ export const PAGED_QUERY_OPTIONS = {
     structuralSharing: shareUnchangedItems,
 };
 
-/** Returns `compute` with its result remembered for each object that it is called with. */
+/** Returns `compute` with its result cached for each object that it is called with. */
 export function memoiseByIdentity(compute) {
     const resultsByInput = new WeakMap();
     return function readResult(input) {

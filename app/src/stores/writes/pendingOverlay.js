@@ -6,7 +6,7 @@ import { predictItem, predictTaskEvent } from './writeEffects.js';
 
 const getResultCache = memoiseByIdentity(() => new WeakMap());
 
-/** Returns the server's `updated_at` that an edit of the displayed `item` is based on; null before its create lands. */
+/** Returns the server's `updated_at` that an edit of the displayed `item` is based on; null for a pending create. */
 export function getBaseVersion(item) {
     return item.is_pending ? item.base_updated_at : item.updated_at;
 }

@@ -5,7 +5,7 @@ import { computeBackoffMs, createSerialExecutor } from '../scheduling.js';
 const MAX_BACKOFF_MS = 30_000;
 const MAX_RETRY_AFTER_MS = 60 * 60 * 1000;
 
-/** Sends the queued writes in order, one at a time. A write that fails without being rejected is retried for ever. */
+/** Sends the queued writes in order, one at a time. Any failure but a rejection is retried without limit. */
 export function createReplayer({ apiClient, writeQueue, outcomeHandlers }) {
     const queueStore = writeQueue.store;
     const runSerially = createSerialExecutor();
@@ -80,10 +80,10 @@ export function createReplayer({ apiClient, writeQueue, outcomeHandlers }) {
         return isRateLimited ? startReplay() : retryNow();
     }
 
-    function stop() {
+    function stopReplay() {
         isStopped = true;
         cancelRetry();
     }
 
-    return { startReplay, resumeReplay, retryNow, stop };
+    return { startReplay, resumeReplay, retryNow, stopReplay };
 }

@@ -101,7 +101,7 @@ export async function openWriteQueue(memberStorage, generateUuid) {
     }
 
     /** Refuses further changes, and resolves when none is in progress. */
-    function close() {
+    function closeQueue() {
         isClosed = true;
         return runSerially(ignoreError);
     }
@@ -114,6 +114,6 @@ export async function openWriteQueue(memberStorage, generateUuid) {
         reloadQueue: () => runSerially(tryLoadQueue),
         commitChange,
         settleWrite,
-        close,
+        closeQueue,
     };
 }
