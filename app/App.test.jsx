@@ -1,15 +1,42 @@
 // Behaviour that the browser tests cannot reach: Android's back button, pull to refresh, screen readers,
 // haptics and render errors.
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { AccessibilityInfo, Modal, RefreshControl } from 'react-native';
-import { pressButton, renderSignedInApp, setUpAppTests } from './jest/renderApp.jsx';
+import { App } from './App.jsx';
+import { pressButton, setUpAppTests } from './jest/appFixtures.js';
 import { SettingsScreen } from './src/screens/Settings/SettingsScreen.jsx';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn() }));
 jest.mock('./src/screens/Settings/SettingsScreen.jsx');
 
 const context = setUpAppTests();
+
+/** Renders the whole app and signs in. Returns `setOnline(isOnline)`, which drives the network monitor. */
+async function renderSignedInApp() {
+    const { fakeServer, member } = context;
+    const networkListeners = new Set();
+    const platformModules = {
+        apiBaseUrl: await fakeServer.listen(),
+        tokenStorage: { readToken: async () => null, writeToken: async () => {}, deleteToken: async () => {} },
+        pushGateway: { registerDevice: async () => 'denied', onReceive: () => () => {} },
+        networkMonitor: {
+            subscribe(listener) {
+                networkListeners.add(listener);
+                return () => networkListeners.delete(listener);
+            },
+        },
+    };
+    render(<App platformModules={platformModules} />);
+    const usernameInput = await screen.findByLabelText('Username');
+    await act(async () => {
+        fireEvent.changeText(usernameInput, member.username);
+        fireEvent.changeText(screen.getByLabelText('Password'), member.password);
+    });
+    await pressButton('Sign in');
+    await screen.findByRole('button', { name: 'New task' });
+    return { setOnline: (isOnline) => act(async () => networkListeners.forEach((listener) => listener(isOnline))) };
+}
 
 function createTask(title) {
     const body = { title, assignee_ids: [context.member.id], due_at: '2099-01-01T00:00:00Z' };
@@ -27,7 +54,7 @@ function pressSystemBackButton() {
 
 test('the system back button closes a sheet and stays on the screen', async () => {
     createTask('Check the boiler');
-    await renderSignedInApp(context);
+    await renderSignedInApp();
     await pressButton(/Check the boiler/);
     await screen.findByRole('button', { name: 'Mark done' });
     await pressButton('To do, change state');
@@ -40,7 +67,7 @@ test('the system back button closes a sheet and stays on the screen', async () =
 });
 
 test("a filter's picker shares the sheet's Modal, and the system back button returns to the sheet", async () => {
-    await renderSignedInApp(context);
+    await renderSignedInApp();
     await pressButton('Filters');
     await pressButton('Assignee: Anyone');
     expect(screen.getByLabelText('Search members')).toBeOnTheScreen();
@@ -52,7 +79,7 @@ test("a filter's picker shares the sheet's Modal, and the system back button ret
 });
 
 test('the editor announces its errors, and its multiline input leaves scrolling to the screen', async () => {
-    await renderSignedInApp(context);
+    await renderSignedInApp();
     await pressButton('New task');
     await pressButton('Save');
 
@@ -61,7 +88,7 @@ test('the editor announces its errors, and its multiline input leaves scrolling 
 });
 
 test('pull to refresh loads a task that was created elsewhere', async () => {
-    await renderSignedInApp(context);
+    await renderSignedInApp();
     await screen.findByText('No tasks yet — tap + to create one');
     createTask('Check the boiler');
 
@@ -74,7 +101,7 @@ test('pull to refresh loads a task that was created elsewhere', async () => {
 
 test('a render error shows the recovery screen, and a queued state change is still sent', async () => {
     const task = createTask('Check the boiler');
-    const { setOnline } = await renderSignedInApp(context);
+    const { setOnline } = await renderSignedInApp();
     await pressButton('To do, change state');
     await setOnline(false);
     await pressButton('In progress');

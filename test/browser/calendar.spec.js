@@ -2,16 +2,12 @@ import { buildTimeRange, insertMeeting, sendMeetingPatch, sendMeetingResponse } 
 import { insertMember } from '../support/memberFixtures.js';
 import { insertTasks } from '../support/taskFixtures.js';
 import { expectAccessiblePage } from './support/accessibility.js';
+import { buildClockOptions, MEETING_DAY_MORNING } from './support/clock.js';
 import { expect, test } from './support/fixtures.js';
-import {
-    MEETING_DAY_MORNING,
-    buildClockOptions,
-    getDayCell,
-    getMeetingRows,
-    openCalendar,
-} from './support/meetingScreens.js';
+import { getButton, getVisibleText } from './support/locators.js';
+import { getDayCell, getMeetingRows, openCalendar } from './support/meetingScreens.js';
 import { setAirplaneMode } from './support/network.js';
-import { getButton, getTaskRows, getVisibleText } from './support/taskScreens.js';
+import { getTaskRows } from './support/taskScreens.js';
 
 test.use({ serverOptions: { now: MEETING_DAY_MORNING, env: { WEEK_START_DAY: 'sunday' } } });
 

@@ -1,18 +1,12 @@
 import { buildTimeRange, insertMeeting, sendMeetingPatch } from '../support/meetingFixtures.js';
-import { insertMember } from '../support/memberFixtures.js';
+import { insertColleagues, insertMember } from '../support/memberFixtures.js';
 import { expectAccessiblePage } from './support/accessibility.js';
+import { buildClockOptions, MEETING_DAY_MORNING } from './support/clock.js';
 import { pickDateTime } from './support/dateTimePicker.js';
 import { expect, test } from './support/fixtures.js';
-import {
-    MEETING_DAY_MORNING,
-    buildClockOptions,
-    expectSavedMeetings,
-    getTextbox,
-    openCalendar,
-    openMeeting,
-} from './support/meetingScreens.js';
+import { getButton, getTextbox, getVisibleText } from './support/locators.js';
+import { expectSavedMeetings, openCalendar, openMeeting } from './support/meetingScreens.js';
 import { setAirplaneMode } from './support/network.js';
-import { getButton, getVisibleText, insertColleagues } from './support/taskScreens.js';
 
 test.use({ serverOptions: { now: MEETING_DAY_MORNING } });
 

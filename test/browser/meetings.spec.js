@@ -1,18 +1,17 @@
 import { buildTimeRange, insertMeeting } from '../support/meetingFixtures.js';
+import { insertColleagues } from '../support/memberFixtures.js';
 import { expectAccessiblePage } from './support/accessibility.js';
+import { buildClockOptions, MEETING_DAY_MORNING } from './support/clock.js';
 import { pickDateTime } from './support/dateTimePicker.js';
 import { expect, test } from './support/fixtures.js';
+import { getButton, getTextbox, getVisibleText } from './support/locators.js';
 import {
-    MEETING_DAY_MORNING,
-    buildClockOptions,
     expectSavedMeetings,
     getDayCell,
     getMeetingRows,
-    getTextbox,
     openCalendar,
     openMeeting,
 } from './support/meetingScreens.js';
-import { getButton, getVisibleText, insertColleagues } from './support/taskScreens.js';
 
 test.use({ serverOptions: { now: MEETING_DAY_MORNING } });
 

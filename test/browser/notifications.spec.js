@@ -8,19 +8,12 @@ import { savePreferences } from '../support/notificationFixtures.js';
 import { createTask } from '../support/taskFixtures.js';
 import { expectAccessiblePage } from './support/accessibility.js';
 import { expect, test } from './support/fixtures.js';
+import { getButton } from './support/locators.js';
 import { setAirplaneMode } from './support/network.js';
-import { getButton } from './support/taskScreens.js';
+import { dispatchPush, setPushPermission } from './support/push.js';
 
 function getSwitch(page, name) {
     return page.getByRole('switch', { name });
-}
-
-function setPushPermission(page, permission) {
-    // An init script also runs on about:blank, which has no storage.
-    return page.addInitScript(
-        (value) => location.host && localStorage.setItem('crewduePushPermission', value),
-        permission,
-    );
 }
 
 function expectDeviceCount({ pool }, member, expectedCount) {
@@ -149,8 +142,7 @@ test('a tapped push opens its item, also from a cold start, or says that it was 
     await getButton(page, 'Back').click();
     await expect(getButton(page, 'Notifications, 2 unread')).toBeVisible();
 
-    const tappedPush = { target: { target_type: 'task', target_id: task.id }, wasTapped: true };
-    await page.evaluate((detail) => window.dispatchEvent(new CustomEvent('crewdue:push', { detail })), tappedPush);
+    await dispatchPush(page, task, { wasTapped: true });
     await expect(page.getByText('This item was removed')).toBeVisible();
 });
 

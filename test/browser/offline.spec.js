@@ -1,17 +1,13 @@
+import { insertColleagues } from '../support/memberFixtures.js';
 import { createTask, requestComment, requestTaskEdit } from '../support/taskFixtures.js';
 import { insertMeeting } from '../support/meetingFixtures.js';
 import { expectAccessiblePage } from './support/accessibility.js';
+import { buildClockOptions, MEETING_DAY_MORNING } from './support/clock.js';
 import { expect, test } from './support/fixtures.js';
-import { MEETING_DAY_MORNING, buildClockOptions, openCalendar } from './support/meetingScreens.js';
+import { getButton, getVisibleText } from './support/locators.js';
+import { openCalendar } from './support/meetingScreens.js';
 import { setAirplaneMode } from './support/network.js';
-import {
-    getButton,
-    getTaskRows,
-    getVisibleText,
-    insertColleagues,
-    openTask,
-    selectTaskState,
-} from './support/taskScreens.js';
+import { getTaskRows, openTask, selectTaskState } from './support/taskScreens.js';
 
 /** The cache is stored shortly after a response; a restart before that would find less of it. */
 async function waitForStoredQueries(page, queryKeyPrefixes) {

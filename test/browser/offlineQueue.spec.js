@@ -1,18 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { API_MARKER_HEADER } from '@crewdue/domain/apiMarker';
-import { insertMember } from '../support/memberFixtures.js';
+import { insertColleagues, insertMember } from '../support/memberFixtures.js';
 import { createTask } from '../support/taskFixtures.js';
 import { expectAccessiblePage } from './support/accessibility.js';
 import { expect, test } from './support/fixtures.js';
+import { getButton, getVisibleText } from './support/locators.js';
 import { setAirplaneMode } from './support/network.js';
-import {
-    getButton,
-    getTaskRows,
-    getVisibleText,
-    insertColleagues,
-    openTask,
-    selectTaskState,
-} from './support/taskScreens.js';
+import { submitCredentials } from './support/signInScreen.js';
+import { getTaskRows, openTask, selectTaskState } from './support/taskScreens.js';
 
 const SERVER_ERROR = {
     status: 500,
@@ -128,9 +123,7 @@ test('waiting changes outlast an expired session, and signing out warns before i
 
     await setAirplaneMode(page, false);
     await expect(page.getByRole('status')).toContainText('You were signed out');
-    await page.getByLabel('Username').fill('ana');
-    await page.getByLabel('Password').fill('correct password');
-    await getButton(page, 'Sign in').click();
+    await submitCredentials(page, 'ana', 'correct password');
     await expect(getButton(page, 'Done, change state')).toBeVisible();
     await expect(getTaskRows(page)).not.toContainText('Not synced');
     expect((await testServer.pool.query('SELECT state FROM tasks WHERE id = $1', [task.id])).rows).toEqual([

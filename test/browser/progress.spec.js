@@ -1,9 +1,10 @@
 import { insertMember } from '../support/memberFixtures.js';
 import { insertProject, insertTasks } from '../support/taskFixtures.js';
-import { expectFigureTasks, getButton, getCard, listRowNames, openProgressTab, selectOption } from './progressPage.js';
 import { expectAccessiblePage } from './support/accessibility.js';
 import { expect, test } from './support/fixtures.js';
+import { getButton } from './support/locators.js';
 import { setAirplaneMode } from './support/network.js';
+import { expectFigureTasks, getCard, listRowNames, openProgressTab, selectOption } from './support/progressScreens.js';
 
 // A Wednesday, in the first week of daylight saving time in New York.
 const NOW = '2027-03-17T15:00:00.000Z';

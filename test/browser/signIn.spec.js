@@ -1,7 +1,8 @@
 import { expectAccessiblePage } from './support/accessibility.js';
 import { expect, test } from './support/fixtures.js';
+import { getButton } from './support/locators.js';
 import { setAirplaneMode } from './support/network.js';
-import { getButton } from './support/taskScreens.js';
+import { submitCredentials } from './support/signInScreen.js';
 
 const PASSWORD = ' Pässword 1 ';
 
@@ -19,12 +20,6 @@ test.use({
         ],
     },
 });
-
-async function submitCredentials(page, username, password) {
-    await page.getByLabel('Username').fill(username);
-    await page.getByLabel('Password').fill(password);
-    await getButton(page, 'Sign in').click();
-}
 
 test('acceptance check 1: valid credentials open Home with its empty state', async ({ openApp }) => {
     const page = await openApp(null);

@@ -1,12 +1,9 @@
-import { insertMember } from '../support/memberFixtures.js';
+import { insertColleagues, insertMember } from '../support/memberFixtures.js';
 import { createTask } from '../support/taskFixtures.js';
 import { expect, test } from './support/fixtures.js';
-import { getButton, getVisibleText, insertColleagues, openTask } from './support/taskScreens.js';
-
-function dispatchPush(page, task, { wasTapped }) {
-    const push = { title: task.title, body: 'Changed', target: { target_type: 'task', target_id: task.id }, wasTapped };
-    return page.evaluate((detail) => window.dispatchEvent(new CustomEvent('crewdue:push', { detail })), push);
-}
+import { getButton, getVisibleText } from './support/locators.js';
+import { dispatchPush } from './support/push.js';
+import { openTask } from './support/taskScreens.js';
 
 test('typed text survives a tapped push, a double tap on Back and the removal of its task', async ({
     testServer,

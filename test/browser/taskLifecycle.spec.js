@@ -1,15 +1,10 @@
+import { insertColleagues } from '../support/memberFixtures.js';
 import { createTask, requestTaskEdit } from '../support/taskFixtures.js';
 import { expectAccessiblePage } from './support/accessibility.js';
 import { pickDateTime } from './support/dateTimePicker.js';
 import { expect, test } from './support/fixtures.js';
-import {
-    getButton,
-    getTaskRows,
-    getVisibleText,
-    insertColleagues,
-    openTask,
-    selectTaskState,
-} from './support/taskScreens.js';
+import { getButton, getVisibleText } from './support/locators.js';
+import { getTaskRows, openTask, selectTaskState } from './support/taskScreens.js';
 
 function pollTasks(testServer, member) {
     return expect.poll(async () => (await testServer.request(member, 'GET', '/tasks')).body.items);

@@ -1,8 +1,10 @@
-import { insertMember } from '../support/memberFixtures.js';
+import { insertColleagues, insertMember } from '../support/memberFixtures.js';
 import { insertProject, insertTasks } from '../support/taskFixtures.js';
 import { expectAccessiblePage } from './support/accessibility.js';
+import { buildClockOptions } from './support/clock.js';
 import { expect, test } from './support/fixtures.js';
-import { getButton, getTaskRows, insertColleagues } from './support/taskScreens.js';
+import { getButton } from './support/locators.js';
+import { getTaskRows } from './support/taskScreens.js';
 
 /** The list recycles rows, so their order in the document is not their order on the screen. */
 function pollSectionTitles(page) {
@@ -32,7 +34,7 @@ test('Home groups tasks into sections, and a task turns overdue while it is open
     );
     const page = await openApp(ana, {
         viewport: { width: 320, height: 1200 },
-        beforeLoad: ({ clock }) => clock.install({ time: now }),
+        ...buildClockOptions(now),
     });
     await pollSectionTitles(page).toEqual(['Today', 'Tomorrow', 'Later', 'Closed']);
     await expect(page.getByRole('radio')).toHaveText(['Assigned to me', 'Created by me']);

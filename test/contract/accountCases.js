@@ -7,7 +7,7 @@ import {
 import { notificationPageSchema } from '@crewdue/domain/notifications/schemas';
 import { preferencesSchema } from '@crewdue/domain/preferences/schemas';
 import { createTask, requestStateChange } from '../support/taskFixtures.js';
-import { expectBody, expectError } from './contractServers.js';
+import { expectBody, expectError } from './contractAssertions.js';
 
 export const ACCOUNT_CASES = {
     async 'a token works from sign-in until sign-out'({ request, member }) {

@@ -1,6 +1,4 @@
-import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { API_MARKER_HEADER } from '@crewdue/domain/apiMarker';
 import { createFakeServer } from '../fakeServer/fakeServer.js';
 import { createTestServer } from '../support/testServer.js';
 
@@ -29,18 +27,3 @@ function startFakeServer() {
 
 /** Each function resolves to `{ request, addMember, close }`. */
 export const SERVER_FACTORIES = { 'real server': startRealServer, 'fake server': startFakeServer };
-
-/** Asserts the status, the marker header and that the body has exactly the fields of `schema`, and returns the body. */
-export function expectBody(response, expectedStatus, schema) {
-    assert.equal(response.status, expectedStatus, JSON.stringify(response.body));
-    assert.equal(response.headers[API_MARKER_HEADER], '1');
-    assert.deepEqual(response.body, schema ? schema.parse(response.body) : null);
-    return response.body;
-}
-
-export function expectError({ status, headers, body }, expectedStatus, expectedCode, expectedDetails = {}) {
-    const { message, ...fields } = body;
-    assert.equal(headers[API_MARKER_HEADER], '1');
-    assert.equal(typeof message, 'string');
-    assert.deepEqual({ status, ...fields }, { status: expectedStatus, code: expectedCode, ...expectedDetails });
-}

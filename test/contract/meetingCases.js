@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { meetingPageSchema, meetingSchema } from '@crewdue/domain/meetings/responses';
 import { buildTimeRange, insertMeeting, sendMeetingPatch, sendMeetingResponse } from '../support/meetingFixtures.js';
-import { expectBody, expectError } from './contractServers.js';
+import { expectBody, expectError } from './contractAssertions.js';
 
 export const MEETING_CASES = {
     async 'an attendee is invited, and lists the meeting by overlap'({ server, request, member, colleague }) {

@@ -11,7 +11,7 @@ import {
     requestStateChange,
     requestTaskEdit,
 } from '../support/taskFixtures.js';
-import { expectBody, expectError } from './contractServers.js';
+import { expectBody, expectError } from './contractAssertions.js';
 
 export const TASK_CASES = {
     async 'tasks are listed in order, filtered and paged'({ server, request, member }) {

@@ -5,7 +5,7 @@ import { test } from 'node:test';
 
 import { createTemporaryDatabase } from '@crewdue/dev/database.js';
 
-import { findFreePort, runScript, spawnScript } from '../support/serverProcess.js';
+import { assertScriptFails, findFreePort, spawnScript } from '../support/serverProcess.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const SCRIPT_PATH = 'dev/start.js';
@@ -60,28 +60,24 @@ test('npm run dev seeds once, prints working logins, stops on SIGINT and keeps i
     assert.equal(await secondRun.exitCode, 0);
 });
 
-async function assertFailsWithOneLine(env, expectedMessage) {
-    const { exitCode, output } = await runScript(SCRIPT_PATH, { ...(await findFreePorts()), ...env });
-    assert.match(output, expectedMessage);
-    assert.deepEqual({ exitCode, lineCount: output.trim().split('\n').length }, { exitCode: 1, lineCount: 1 });
-}
-
 for (const [variableName, host] of Object.entries({ PORT: '127.0.0.1', APP_PORT: 'localhost' })) {
     test(`npm run dev names ${variableName} when its port is in use`, async (context) => {
         const listener = createServer().listen(0, host);
         context.after(() => listener.close());
         await once(listener, 'listening');
 
-        await assertFailsWithOneLine(
-            { [variableName]: String(listener.address().port) },
+        await assertScriptFails(
+            SCRIPT_PATH,
+            { ...(await findFreePorts()), [variableName]: String(listener.address().port) },
             new RegExp(`already in use.* set ${variableName} `),
         );
     });
 }
 
 test('npm run dev names DATABASE_URL when PostgreSQL is unreachable', async () => {
-    await assertFailsWithOneLine(
-        { DATABASE_URL: `postgres://127.0.0.1:${await findFreePort()}/postgres` },
+    await assertScriptFails(
+        SCRIPT_PATH,
+        { ...(await findFreePorts()), DATABASE_URL: `postgres://127.0.0.1:${await findFreePort()}/postgres` },
         /Cannot connect to PostgreSQL.*ECONNREFUSED.*DATABASE_URL/,
     );
 });

@@ -5,8 +5,8 @@ import { AxiosError } from 'axios';
 import pg from 'pg';
 import { buildCrmUser, startLoopbackCrm } from '../support/loopbackCrm.js';
 import { buildProductionEnv, startServerProcess } from '../support/serverProcess.js';
+import { lockTable } from '../support/tableLock.js';
 import { buildTaskBody } from '../support/taskFixtures.js';
-import { waitUntil } from '../support/waitUntil.js';
 import { listToastMessages } from './support/scenario.js';
 import { createTestDevice } from './support/testDevice.js';
 
@@ -44,13 +44,11 @@ test('replaying 100 writes while the real server is killed and restarted loses a
 
     /** The notification insert waits for a lock, so the process dies inside the write's transaction. */
     async function killDuringTransaction(sendRequest) {
-        await client.query('BEGIN; LOCK TABLE notifications IN SHARE MODE');
+        const lock = await lockTable(databaseUrl, 'notifications');
         const request = Promise.allSettled([sendRequest()]);
-        const waitingLocks =
-            'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))';
-        await waitUntil(async () => (await client.query(waitingLocks)).rowCount);
+        await lock.waitForBlockedStatement();
         await killServer();
-        await Promise.all([client.query('COMMIT'), request]);
+        await Promise.all([lock.release(), request]);
     }
 
     async function killBeforeResponseArrives(sendRequest) {

@@ -29,3 +29,19 @@ export async function insertMember({ pool, organisation }, fields = {}) {
     // The session is last used in the far future, so that it stays valid wherever a test sets the clock.
     return { ...member, token: await createSession(pool, member.id, new Date('2200-01-01T00:00:00Z')) };
 }
+
+export function insertMembers(testServer, memberCount, fields) {
+    return Promise.all(Array.from({ length: memberCount }, () => insertMember(testServer, fields)));
+}
+
+/** Inserts two members with fixed names. */
+export async function insertColleagues(testServer) {
+    return {
+        ana: await insertMember(testServer, { username: 'ana', display_name: 'Ana Ruiz' }),
+        ben: await insertMember(testServer, { username: 'ben', display_name: 'Ben Müller' }),
+    };
+}
+
+export async function deactivateMember({ pool }, member) {
+    await pool.query('UPDATE members SET active = false WHERE id = $1', [member.id]);
+}

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
@@ -52,6 +53,13 @@ export function spawnScript(scriptPath, env, nodeOptions = []) {
 export async function runScript(scriptPath, env) {
     const script = spawnScript(scriptPath, env);
     return { exitCode: await script.exitCode, output: script.output };
+}
+
+/** Asserts that the script exits with status 1 and that its only line of output matches `expectedMessage`. */
+export async function assertScriptFails(scriptPath, env, expectedMessage) {
+    const { exitCode, output } = await runScript(scriptPath, env);
+    assert.match(output, expectedMessage);
+    assert.deepEqual({ exitCode, lineCount: output.trim().split('\n').length }, { exitCode: 1, lineCount: 1 });
 }
 
 /** Returns the options that `npm start` passes to Node. */

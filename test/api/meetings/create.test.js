@@ -3,8 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { assertWritesNothing } from '../../support/databaseFingerprint.js';
 import { buildMeetingBody, buildTimeRange, insertMeeting } from '../../support/meetingFixtures.js';
-import { insertMember, insertOrganisation } from '../../support/memberFixtures.js';
-import { createMeetingTestServer, insertMembers, summariseResponse } from './fixture.js';
+import { insertMember, insertMembers, insertOrganisation } from '../../support/memberFixtures.js';
+import { assertError, assertFieldErrors } from '../../support/responseAssertions.js';
+import { createMeetingTestServer } from './meetingTestServer.js';
 
 const testServer = await createMeetingTestServer();
 const [organiser, attendee] = await insertMembers(testServer, 2);
@@ -93,7 +94,7 @@ test('invalid input names its field and writes nothing', async () => {
     ];
     await assertWritesNothing(testServer.pool, async () => {
         for (const [fields, expectedErrors] of cases) {
-            assert.deepEqual(summariseResponse(await sendCreate(fields)), [400, 'validation_failed', expectedErrors]);
+            assertFieldErrors(await sendCreate(fields), expectedErrors);
         }
     });
 });
@@ -108,13 +109,13 @@ test('a meeting takes 500 attendees besides its organiser, and no more', async (
     const meeting = await insertMeeting(testServer, organiser, { attendee_ids: [organiser.id, ...memberIds.slice(1)] });
     assert.equal(meeting.attendees.length, 500);
     const response = await sendCreate({ attendee_ids: memberIds });
-    assert.deepEqual(summariseResponse(response), [400, 'validation_failed', { attendee_ids: 'too_many' }]);
+    assertFieldErrors(response, { attendee_ids: 'too_many' });
 });
 
 test('a taken id is a 409 that neither reveals nor changes the meeting', async () => {
     const meeting = await insertMeeting(testServer, organiser, { title: 'Confidential' });
     const response = await sendCreate({ id: meeting.id, attendee_ids: [organiser.id] }, {}, attendee);
-    assert.deepEqual(summariseResponse(response), [409, 'already_exists']);
+    assertError(response, 409, 'already_exists');
     assert.doesNotMatch(JSON.stringify(response.body), /Confidential/);
     assert.deepEqual((await testServer.request(organiser, 'GET', `/meetings/${meeting.id}`)).body, meeting);
 });

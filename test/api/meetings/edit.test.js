@@ -3,11 +3,21 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { assertWritesNothing } from '../../support/databaseFingerprint.js';
 import { buildTimeRange, insertMeeting, sendMeetingPatch, sendMeetingResponse } from '../../support/meetingFixtures.js';
-import { insertMember, insertOrganisation } from '../../support/memberFixtures.js';
-import { createMeetingTestServer, getResponsesByMemberId, insertMembers, summariseResponse } from './fixture.js';
+import { deactivateMember, insertMember, insertMembers, insertOrganisation } from '../../support/memberFixtures.js';
+import { assertError, assertFieldErrors } from '../../support/responseAssertions.js';
+import { createMeetingTestServer } from './meetingTestServer.js';
 
 const testServer = await createMeetingTestServer();
 const [organiser, attendee, colleague] = await insertMembers(testServer, 3);
+
+/** Returns the status of a response, followed by its error code and field errors if it has them. */
+function summariseResponse({ status, body }) {
+    return [status, body?.code, body?.field_errors].filter(Boolean);
+}
+
+function getResponsesByMemberId(meeting) {
+    return Object.fromEntries(meeting.attendees.map(({ member_id, response }) => [member_id, response]));
+}
 
 function sendPatch(meeting, fields) {
     return sendMeetingPatch(testServer, organiser, meeting, fields);
@@ -85,7 +95,7 @@ test('postponing needs both times and a changed start', async () => {
     ];
     for (const [times, expectedErrors] of cases) {
         const response = await sendPatch(meeting, { state: 'postponed', ...times });
-        assert.deepEqual(summariseResponse(response), [400, 'validation_failed', expectedErrors]);
+        assertFieldErrors(response, expectedErrors);
     }
     assert.deepEqual(await reloadMeeting(meeting), meeting);
 });
@@ -114,11 +124,7 @@ test('a patch of one time is judged against the other', async () => {
         [{ updated_at: undefined }, { updated_at: 'required' }],
     ];
     for (const [fields, expectedErrors] of cases) {
-        assert.deepEqual(summariseResponse(await sendPatch(meeting, fields)), [
-            400,
-            'validation_failed',
-            expectedErrors,
-        ]);
+        assertFieldErrors(await sendPatch(meeting, fields), expectedErrors);
     }
 });
 
@@ -142,7 +148,7 @@ test('a changed location sets previous_location, which other edits keep', async 
 test('an attendee must be active only when added, and loses access when removed', async () => {
     const formerMember = await insertMember(testServer);
     let meeting = await editMeeting(await insertAcceptedMeeting(), { attendee_ids: [attendee.id, formerMember.id] });
-    await testServer.pool.query('UPDATE members SET active = false WHERE id = $1', [formerMember.id]);
+    await deactivateMember(testServer, formerMember);
     meeting = await editMeeting(meeting, { attendee_ids: [attendee.id, formerMember.id, colleague.id] });
     assert.deepEqual(getResponsesByMemberId(meeting), {
         [attendee.id]: 'accepted',
@@ -153,7 +159,7 @@ test('an attendee must be active only when added, and loses access when removed'
     meeting = await editMeeting(meeting, { attendee_ids: null });
     assert.equal((await testServer.request(attendee, 'GET', `/meetings/${meeting.id}`)).status, 404);
     const response = await sendPatch(meeting, { title: 'Renamed', attendee_ids: [attendee.id, formerMember.id] });
-    assert.deepEqual(summariseResponse(response), [400, 'validation_failed', { attendee_ids: 'member_unavailable' }]);
+    assertFieldErrors(response, { attendee_ids: 'member_unavailable' });
     assert.deepEqual(await reloadMeeting(meeting), meeting);
 });
 
@@ -200,7 +206,7 @@ test('simultaneous responses are both kept, and leave updated_at unchanged', asy
     assert.deepEqual(getResponsesByMemberId(stored), { [attendee.id]: 'accepted', [colleague.id]: 'declined' });
     assert.equal(stored.updated_at, meeting.updated_at);
     const response = await sendMeetingResponse(testServer, attendee, meeting, 'pending');
-    assert.deepEqual(summariseResponse(response), [400, 'validation_failed', { response: 'invalid' }]);
+    assertFieldErrors(response, { response: 'invalid' });
 });
 
 test('a response to the old start never counts for the new one', async () => {
@@ -209,7 +215,7 @@ test('a response to the old start never counts for the new one', async () => {
         sendMeetingResponse(testServer, attendee, meeting, 'accepted', { start_at: meeting.start_at });
     await Promise.all([sendPatch(meeting, buildTimeRange(14)), sendAcceptance()]);
     const response = await sendAcceptance();
-    assert.deepEqual(summariseResponse(response), [409, 'conflict']);
+    assertError(response, 409, 'conflict');
     assert.deepEqual(response.body.current_item, await reloadMeeting(meeting));
     assert.equal(response.body.current_item.attendees[0].response, 'pending');
 });

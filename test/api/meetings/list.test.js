@@ -4,20 +4,17 @@ import { canOpenMeeting } from '@crewdue/domain/meetings/permissions';
 import { compareMeetings, matchesMeetingFilter } from '@crewdue/domain/meetings/rules';
 import fc from 'fast-check';
 import { buildTimeRange, insertMeeting, sendMeetingPatch, sendMeetingResponse } from '../../support/meetingFixtures.js';
-import { createMeetingTestServer, insertMembers, summariseResponse } from './fixture.js';
+import { insertMembers } from '../../support/memberFixtures.js';
+import { listAllPages } from '../../support/paging.js';
+import { assertFieldErrors } from '../../support/responseAssertions.js';
+import { createMeetingTestServer } from './meetingTestServer.js';
 
 const SEED = 4;
 
 const testServer = await createMeetingTestServer();
 
-async function listAllMeetings(member, query) {
-    const { body } = await testServer.request(member, 'GET', '/meetings', { query });
-    const remainder = body.next_cursor ? await listAllMeetings(member, { ...query, cursor: body.next_cursor }) : [];
-    return [...body.items, ...remainder];
-}
-
 async function listTitles(member, query) {
-    return (await listAllMeetings(member, query)).map((meeting) => meeting.title);
+    return (await listAllPages(testServer, member, '/meetings', query)).map((meeting) => meeting.title);
 }
 
 test('the overlap range is half-open, and either bound may be absent', async () => {
@@ -77,7 +74,7 @@ test('an invalid query is a 400', async () => {
     const [member] = await insertMembers(testServer, 1);
     for (const [query, expectedErrors] of cases) {
         const response = await testServer.request(member, 'GET', '/meetings', { query });
-        assert.deepEqual(summariseResponse(response), [400, 'validation_failed', expectedErrors]);
+        assertFieldErrors(response, expectedErrors);
     }
 });
 
@@ -104,7 +101,7 @@ test("the pages of any range equal the domain's visibility, filter and order", a
             const expectedMeetings = meetings
                 .filter((meeting) => canOpenMeeting(member, meeting) && matchesMeetingFilter(meeting, query))
                 .sort(compareMeetings);
-            assert.deepEqual(await listAllMeetings(member, query), expectedMeetings);
+            assert.deepEqual(await listAllPages(testServer, member, '/meetings', query), expectedMeetings);
         },
     );
     await fc.assert(property, { seed: SEED, numRuns: 40 });

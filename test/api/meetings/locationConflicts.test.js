@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildTimeRange, insertMeeting, sendMeetingPatch } from '../../support/meetingFixtures.js';
-import { insertMember, insertOrganisation } from '../../support/memberFixtures.js';
-import { createMeetingTestServer, insertMembers, summariseResponse } from './fixture.js';
+import { insertMember, insertMembers, insertOrganisation } from '../../support/memberFixtures.js';
+import { assertFieldErrors } from '../../support/responseAssertions.js';
+import { createMeetingTestServer } from './meetingTestServer.js';
 
 const testServer = await createMeetingTestServer({ DEFAULT_PHONE_REGION: 'DE' });
 const [organiser, attendee, colleague] = await insertMembers(testServer, 3);
@@ -105,6 +106,6 @@ test('an invalid query is a 400', async () => {
     ];
     for (const [parameters, expectedErrors] of cases) {
         const response = await sendConflictQuery(organiser, 'Room 4', parameters);
-        assert.deepEqual(summariseResponse(response), [400, 'validation_failed', expectedErrors]);
+        assertFieldErrors(response, expectedErrors);
     }
 });

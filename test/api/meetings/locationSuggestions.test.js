@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildTimeRange, insertMeeting, sendMeetingPatch } from '../../support/meetingFixtures.js';
-import { insertOrganisation } from '../../support/memberFixtures.js';
-import { createMeetingTestServer, insertMembers } from './fixture.js';
+import { insertMembers, insertOrganisation } from '../../support/memberFixtures.js';
+import { createMeetingTestServer } from './meetingTestServer.js';
 
 const testServer = await createMeetingTestServer();
 

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildTimeRange, insertMeeting, sendMeetingPatch, sendMeetingResponse } from '../../support/meetingFixtures.js';
-import { insertMember } from '../../support/memberFixtures.js';
-import { createMeetingTestServer } from './fixture.js';
+import { deactivateMember, insertMember } from '../../support/memberFixtures.js';
+import { savePreferences } from '../../support/notificationFixtures.js';
+import { createMeetingTestServer } from './meetingTestServer.js';
 
 const testServer = await createMeetingTestServer({ ORGANISATION_TIMEZONE: 'Europe/Berlin' });
 const [ana, ben, cleo, dan] = await Promise.all(
@@ -37,8 +38,7 @@ function buildExpectedNotices(body, title = 'Planning') {
 
 test("an invite names the organiser, the start in the recipient's timezone, and the location", async () => {
     const eve = await insertMember(testServer, { display_name: 'Eve' });
-    const body = { push: true, email: true, sms: false, lead_minutes: 30, timezone: 'Asia/Kathmandu' };
-    await testServer.request(eve, 'PUT', '/preferences', { body });
+    await savePreferences(testServer, eve, { timezone: 'Asia/Kathmandu' });
     const meeting = await insertMeeting(testServer, ana, {
         location: 'Room 4 / https://meet.example.com/a?pwd=x',
         attendee_ids: [ana.id, ben.id, eve.id],
@@ -123,7 +123,7 @@ test('a deletion notifies every active attendee, also one who declined', async (
     const formerMember = await insertMember(testServer);
     const meeting = await insertMeeting(testServer, ana, { attendee_ids: [ben.id, cleo.id, formerMember.id] });
     await sendMeetingResponse(testServer, ben, meeting, 'declined');
-    await testServer.pool.query('UPDATE members SET active = false WHERE id = $1', [formerMember.id]);
+    await deactivateMember(testServer, formerMember);
     await drainNotifications(meeting);
     await testServer.request(ana, 'DELETE', `/meetings/${meeting.id}`);
     assert.deepEqual(

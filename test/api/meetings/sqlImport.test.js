@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { SCHEDULED_JOBS } from '@crewdue/server/jobs/scheduledJobs';
 import { buildTimeRange } from '../../support/meetingFixtures.js';
-import { createMeetingTestServer, insertMembers } from './fixture.js';
+import { insertMembers } from '../../support/memberFixtures.js';
+import { createMeetingTestServer } from './meetingTestServer.js';
 
 const testServer = await createMeetingTestServer({ DEFAULT_PHONE_REGION: 'GB' });
 const range = buildTimeRange(10);

@@ -3,7 +3,7 @@ import { after, describe, test } from 'node:test';
 import { createSession } from '@crewdue/server/auth/sessions';
 import { UnregisteredDeviceError } from '@crewdue/server/integrations/gorushSender';
 import { advanceTime, drainDeliveryQueues } from '../../support/deliveryJobs.js';
-import { insertMember } from '../../support/memberFixtures.js';
+import { deactivateMember, insertMember } from '../../support/memberFixtures.js';
 import { createTask, requestComment, requestTaskEdit } from '../../support/taskFixtures.js';
 import { createTestServer } from '../../support/testServer.js';
 import {
@@ -94,7 +94,7 @@ describe('notifications', () => {
         const actor = await insertMember(testServer);
         const inactiveMember = await insertMember(testServer);
         const task = await createTask(testServer, creator, { assignee_ids: [creator.id, actor.id, inactiveMember.id] });
-        await pool.query('UPDATE members SET active = false WHERE id = $1', [inactiveMember.id]);
+        await deactivateMember(testServer, inactiveMember);
         await requestComment(testServer, actor, task, 'On my way');
 
         const { rows } = await pool.query(`SELECT member_id FROM notifications WHERE kind = 'task_commented'`);

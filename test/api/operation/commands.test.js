@@ -1,36 +1,34 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import { createTemporaryDatabase } from '@crewdue/dev/database.js';
+import { startDatabaseProxy } from '../../support/databaseProxy.js';
 import { buildCrmUser, startLoopbackCrm } from '../../support/loopbackCrm.js';
-import { buildProductionEnv, runScript } from '../../support/serverProcess.js';
-import { startDatabaseProxy } from './databaseProxy.js';
+import { assertScriptFails, buildProductionEnv, runScript } from '../../support/serverProcess.js';
 
 const START_SCRIPT = 'server/src/main.js';
 const SYNC_SCRIPT = 'server/src/commands/syncAccounts.js';
 
 const { databaseUrl, drop } = await createTemporaryDatabase();
 const crm = await startLoopbackCrm({ users: [buildCrmUser('ana'), buildCrmUser('ben')] });
-const env = buildProductionEnv(databaseUrl, crm);
+const env = { ...buildProductionEnv(databaseUrl, crm), LOG_LEVEL: 'error' };
 after(() => Promise.all([crm.close(), drop()]));
-
-async function assertFailsWithOneLine(scriptPath, envOverrides, expectedMessage) {
-    const { exitCode, output } = await runScript(scriptPath, { ...env, LOG_LEVEL: 'error', ...envOverrides });
-    assert.match(output, expectedMessage);
-    assert.deepEqual([exitCode, output.trim().split('\n').length], [1, 1]);
-}
 
 describe('production commands', { concurrency: 2 }, () => {
     test('start names a missing variable', () =>
-        assertFailsWithOneLine(START_SCRIPT, { DATABASE_URL: '' }, /^DATABASE_URL is not set/));
+        assertScriptFails(START_SCRIPT, { ...env, DATABASE_URL: '' }, /^DATABASE_URL is not set/));
 
     test('start names DATABASE_URL when the database is unreachable', async () => {
         const proxy = await startDatabaseProxy(databaseUrl);
         proxy.stop();
-        await assertFailsWithOneLine(START_SCRIPT, { DATABASE_URL: proxy.databaseUrl }, /DATABASE_URL.*ECONNREFUSED/);
+        await assertScriptFails(
+            START_SCRIPT,
+            { ...env, DATABASE_URL: proxy.databaseUrl },
+            /DATABASE_URL.*ECONNREFUSED/,
+        );
     });
 
     test('start names PORT when it is taken', () =>
-        assertFailsWithOneLine(START_SCRIPT, { PORT: new URL(crm.url).port }, /PORT \d+.*EADDRINUSE/));
+        assertScriptFails(START_SCRIPT, { ...env, PORT: new URL(crm.url).port }, /PORT \d+.*EADDRINUSE/));
 
     test('sync-accounts reports its counts', async () => {
         const { exitCode, output } = await runScript(SYNC_SCRIPT, env);
@@ -39,5 +37,5 @@ describe('production commands', { concurrency: 2 }, () => {
     });
 
     test('sync-accounts fails with the cause', () =>
-        assertFailsWithOneLine(SYNC_SCRIPT, { CRM_API_KEY: 'wrong' }, /EspoCRM rejected CRM_API_KEY/));
+        assertScriptFails(SYNC_SCRIPT, { ...env, CRM_API_KEY: 'wrong' }, /EspoCRM rejected CRM_API_KEY/));
 });

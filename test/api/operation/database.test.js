@@ -6,12 +6,12 @@ import { openDatabase } from '@crewdue/server/database/openDatabase';
 import { createPool } from '@crewdue/server/database/pool';
 import { sql } from '@crewdue/server/database/sql';
 import { withTransaction } from '@crewdue/server/database/transaction';
+import { startDatabaseProxy } from '../../support/databaseProxy.js';
 import { insertMember } from '../../support/memberFixtures.js';
+import { lockTable } from '../../support/tableLock.js';
 import { buildTaskBody } from '../../support/taskFixtures.js';
 import { createTestServer } from '../../support/testServer.js';
 import { waitUntil } from '../../support/waitUntil.js';
-import { startDatabaseProxy } from './databaseProxy.js';
-import { lockTable } from './tableLock.js';
 
 const testServer = await createTestServer({ env: { LOG_LEVEL: 'silent' } });
 const { config } = testServer;

@@ -9,9 +9,9 @@ import { createTemporaryDatabase } from '@crewdue/dev/database.js';
 import { createPool } from '@crewdue/server/database/pool';
 import { buildCrmUser, startLoopbackCrm } from '../../support/loopbackCrm.js';
 import { buildProductionEnv, REPOSITORY_DIRECTORY, startServerProcess } from '../../support/serverProcess.js';
+import { lockTable } from '../../support/tableLock.js';
 import { buildTaskBody, createTask, requestStateChange } from '../../support/taskFixtures.js';
 import { waitUntil } from '../../support/waitUntil.js';
-import { lockTable } from './tableLock.js';
 
 const { databaseUrl, drop } = await createTemporaryDatabase();
 const pool = createPool(databaseUrl, { max: 1 });

@@ -6,6 +6,7 @@ import { createBoss, REMINDER_QUEUES_BY_CHANNEL } from '@crewdue/server/jobs/job
 import { enqueueDueReminders } from '@crewdue/server/reminders/scan';
 import { advanceTime, drainDeliveryQueues } from '../../support/deliveryJobs.js';
 import { sendMeetingPatch } from '../../support/meetingFixtures.js';
+import { deactivateMember } from '../../support/memberFixtures.js';
 import { insertTasks, requestStateChange, requestTaskEdit } from '../../support/taskFixtures.js';
 import { createTestServer } from '../../support/testServer.js';
 import { waitUntil } from '../../support/waitUntil.js';
@@ -66,11 +67,7 @@ const INVALIDATING_CHANGES = [
         insertDueTask,
         ({ task }) => requestTaskEdit(testServer, owner, task, { assignee_ids: [owner.id] }),
     ],
-    [
-        'the member is inactive',
-        insertDueTask,
-        ({ member }) => pool.query('UPDATE members SET active = false WHERE id = $1', [member.id]),
-    ],
+    ['the member is inactive', insertDueTask, ({ member }) => deactivateMember(testServer, member)],
     ['the channel is turned off', insertDueTask, ({ member }) => savePreferences(testServer, member, { email: false })],
     ['the due time has passed', insertDueTask, () => clock.advance(20 * MINUTE_MS)],
     ['the task is overdue', insertDueTask, () => clock.advance(2 * HOUR_MS)],

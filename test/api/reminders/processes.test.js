@@ -2,16 +2,16 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { createBoss } from '@crewdue/server/jobs/jobQueue';
 import { enqueueDueReminders } from '@crewdue/server/reminders/scan';
+import { startDatabaseProxy } from '../../support/databaseProxy.js';
 import { drainDeliveryQueues } from '../../support/deliveryJobs.js';
 import { startLoopbackCrm } from '../../support/loopbackCrm.js';
 import { startLoopbackSmtp } from '../../support/loopbackSmtp.js';
 import { listEmails } from '../../support/notificationFixtures.js';
 import { buildProductionEnv, runScript, startServerProcess } from '../../support/serverProcess.js';
+import { lockTable } from '../../support/tableLock.js';
 import { insertTasks } from '../../support/taskFixtures.js';
 import { createTestServer } from '../../support/testServer.js';
 import { waitUntil } from '../../support/waitUntil.js';
-import { startDatabaseProxy } from '../operation/databaseProxy.js';
-import { lockTable } from '../operation/tableLock.js';
 import { buildRelativeTimestamp, insertRecipient, listReminderTitles, MINUTE_MS } from './fixtures.js';
 
 // More titles than a worker's concurrency limit, so some jobs are active while others wait.

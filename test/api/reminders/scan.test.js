@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
 import { sendMeetingPatch, sendMeetingResponse } from '../../support/meetingFixtures.js';
+import { deactivateMember } from '../../support/memberFixtures.js';
 import { requestTaskEdit } from '../../support/taskFixtures.js';
 import { createTestServer } from '../../support/testServer.js';
 import {
@@ -24,7 +25,7 @@ import {
 
 const testServer = await createTestServer({ env: { ORGANISATION_TIMEZONE: 'Europe/Berlin' } });
 after(testServer.close);
-const { clock, pool, request, smsSender } = testServer;
+const { clock, request, smsSender } = testServer;
 beforeEach(() => clock.set('2030-01-08T12:00:00Z'));
 
 async function listTitlesAfterScan(member) {
@@ -121,7 +122,7 @@ test('before_meeting goes to the organiser and to active attendees who have not 
     const meeting = await createMeetingStartingIn(testServer, organiser, MINUTE_MS, { attendee_ids });
     await sendMeetingResponse(testServer, accepted, meeting, 'accepted');
     await sendMeetingResponse(testServer, declined, meeting, 'declined');
-    await pool.query('UPDATE members SET active = false WHERE id = $1', [inactive.id]);
+    await deactivateMember(testServer, inactive);
     await runReminderCycle(testServer);
 
     const titles = await Promise.all(members.map((member) => listReminderTitles(testServer, member)));

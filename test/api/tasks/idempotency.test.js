@@ -3,8 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
 import { SCHEDULED_JOBS } from '@crewdue/server/jobs/scheduledJobs';
 import { assertWritesNothing } from '../../support/databaseFingerprint.js';
+import { assertError, assertFieldErrors } from '../../support/responseAssertions.js';
 import { buildTaskBody } from '../../support/taskFixtures.js';
-import { assertError, assertFieldErrors, startTaskTestServer } from './taskTestServer.js';
+import { startTaskTestServer } from './taskTestServer.js';
 
 const { testServer, members, createAssignedTask } = await startTaskTestServer();
 const { creator, assignee, admin } = members;

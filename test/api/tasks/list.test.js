@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { listTasks } from '@crewdue/server/tasks/list';
 import { insertMember, insertOrganisation } from '../../support/memberFixtures.js';
+import { assertFieldErrors } from '../../support/responseAssertions.js';
 import { createTask, insertProject, insertTasks, requestStateChange } from '../../support/taskFixtures.js';
-import { NOW, assertFieldErrors, startTaskTestServer } from './taskTestServer.js';
+import { NOW, startTaskTestServer } from './taskTestServer.js';
 
 const { testServer, members } = await startTaskTestServer();
 const { creator, assignee, admin, inactiveMember, foreignAdmin } = members;

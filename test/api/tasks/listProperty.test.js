@@ -4,6 +4,7 @@ import { NO_PROJECT, TASK_SCOPES, compareTasks, matchesTaskFilter } from '@crewd
 import { canUseTaskScope } from '@crewdue/domain/tasks/permissions';
 import { TASK_PRIORITIES, TASK_STATES } from '@crewdue/domain/tasks/rules';
 import fc from 'fast-check';
+import { listAllPages } from '../../support/paging.js';
 import { insertProject, insertTasks } from '../../support/taskFixtures.js';
 import { NOW, startTaskTestServer } from './taskTestServer.js';
 
@@ -60,16 +61,6 @@ const filters = fc
     .subarray(Object.entries(PARAMETER_VALUES), { maxLength: 4 })
     .chain((entries) => fc.record(Object.fromEntries(entries)));
 
-async function listAllPages(member, query) {
-    const { status, body } = await testServer.request(member, 'GET', '/tasks', { query });
-    assert.equal(status, 200);
-    if (body.next_cursor === null) {
-        return body.items;
-    }
-    assert.equal(body.items.length, query.limit);
-    return [...body.items, ...(await listAllPages(member, { ...query, cursor: body.next_cursor }))];
-}
-
 it('GET /tasks equals matchesTaskFilter and compareTasks, at any page size', async () => {
     const fieldsList = fc.sample(taskFields, { seed: SEED, numRuns: 160 });
     await insertTasks(
@@ -86,7 +77,7 @@ it('GET /tasks equals matchesTaskFilter and compareTasks, at any page size', asy
             fc.pre(canUseTaskScope(member, filter.scope));
             const context = { member, now: new Date(NOW), membersById };
             const expectedTasks = tasks.filter((task) => matchesTaskFilter(task, filter, context)).sort(compareTasks);
-            assert.deepEqual(await listAllPages(member, { ...filter, limit }), expectedTasks);
+            assert.deepEqual(await listAllPages(testServer, member, '/tasks', { ...filter, limit }), expectedTasks);
             nonEmptyListCount += Number(expectedTasks.length > 0);
         }),
         { seed: SEED, numRuns: 200 },

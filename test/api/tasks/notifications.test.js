@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { savePreferences } from '../../support/notificationFixtures.js';
 import { insertTask, requestComment, requestStateChange, requestTaskEdit } from '../../support/taskFixtures.js';
 import { startTaskTestServer } from './taskTestServer.js';
 
@@ -51,8 +52,7 @@ it('does not notify a creator who completes the task', async () => {
 });
 
 it("notifies added, removed and remaining assignees once each, in the recipient's timezone", async () => {
-    const preferences = { push: true, email: true, sms: false, lead_minutes: 30, timezone: 'America/New_York' };
-    await testServer.request(assignee, 'PUT', '/preferences', { body: preferences });
+    await savePreferences(testServer, assignee, { timezone: 'America/New_York' });
     const task = await insertSharedTask();
     const fields = { title: 'Renamed', assignee_ids: [assignee.id, unrelatedMember.id], due_at: '2030-07-01T16:30Z' };
 

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
 import { assertWritesNothing } from '../../support/databaseFingerprint.js';
+import { assertError, assertFieldErrors } from '../../support/responseAssertions.js';
 import { requestComment, requestStateChange, requestTaskEdit } from '../../support/taskFixtures.js';
-import { assertError, assertFieldErrors, startTaskTestServer } from './taskTestServer.js';
+import { startTaskTestServer } from './taskTestServer.js';
 
 const { testServer, members, createAssignedTask } = await startTaskTestServer();
 const { pool, request } = testServer;

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { assertWritesNothing } from '../../support/databaseFingerprint.js';
+import { assertError, assertFieldErrors } from '../../support/responseAssertions.js';
 import { insertProject, requestTaskEdit } from '../../support/taskFixtures.js';
-import { assertError, assertFieldErrors, startTaskTestServer } from './taskTestServer.js';
+import { startTaskTestServer } from './taskTestServer.js';
 
 const { testServer, members, createAssignedTask } = await startTaskTestServer();
 const { creator, admin, foreignAdmin } = members;

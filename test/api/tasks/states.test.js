@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { assertWritesNothing } from '../../support/databaseFingerprint.js';
+import { assertError, assertFieldErrors } from '../../support/responseAssertions.js';
 import { insertTask, requestComment, requestStateChange, requestTaskEdit } from '../../support/taskFixtures.js';
-import { NOW, assertError, assertFieldErrors, startTaskTestServer } from './taskTestServer.js';
+import { NOW, startTaskTestServer } from './taskTestServer.js';
 
 const { testServer, members, createAssignedTask, readTask } = await startTaskTestServer();
 const { creator, assignee } = members;

@@ -3,8 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
 import { assertWritesNothing } from '../../support/databaseFingerprint.js';
 import { insertMember } from '../../support/memberFixtures.js';
+import { assertError, assertFieldErrors } from '../../support/responseAssertions.js';
 import { buildTaskBody, insertProject, insertTask, requestTaskEdit } from '../../support/taskFixtures.js';
-import { NOW, assertError, assertFieldErrors, startTaskTestServer } from './taskTestServer.js';
+import { NOW, startTaskTestServer } from './taskTestServer.js';
 
 const { testServer, members, createAssignedTask, readTask } = await startTaskTestServer();
 const { creator, assignee, admin, inactiveMember, foreignAdmin } = members;

@@ -1,5 +1,5 @@
 /** Enters `value` ("2027-03-05" or "17:00") in the open picker and confirms it. */
-export async function confirmPickerValue(page, value) {
+async function confirmPickerValue(page, value) {
     const dialog = page.getByRole('dialog', { name: /^Choose a (date|time)$/ });
     await dialog.locator('input').fill(value);
     await dialog.getByRole('button', { name: 'Done' }).click();

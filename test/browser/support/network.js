@@ -4,15 +4,10 @@ function abortRequest(route) {
     return route.abort('internetdisconnected');
 }
 
-/** Fails or restores the page's API requests without telling the app. The page itself can still be reloaded. */
-export async function setApiReachable(page, isReachable) {
-    const urlPattern = `${await page.evaluate(() => window.crewdueApiBaseUrl)}/**`;
-    await (isReachable ? page.unroute(urlPattern, abortRequest) : page.route(urlPattern, abortRequest));
-}
-
-/** Like setApiReachable, and the network monitor reports it too. The mode lasts across reloads. */
+/** Fails or restores the page's API requests, and notifies the network monitor. The mode lasts across reloads. */
 export async function setAirplaneMode(page, isEnabled) {
-    await setApiReachable(page, !isEnabled);
+    const urlPattern = `${await page.evaluate(() => window.crewdueApiBaseUrl)}/**`;
+    await (isEnabled ? page.route(urlPattern, abortRequest) : page.unroute(urlPattern, abortRequest));
     await page.evaluate(
         ([storageKey, isOffline]) => {
             sessionStorage.setItem(storageKey, String(isOffline));

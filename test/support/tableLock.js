@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { waitUntil } from '../../support/waitUntil.js';
+import { waitUntil } from './waitUntil.js';
 
 /** Locks `table` against writes until `release()`, which keeps a request that writes to it in flight. */
 export async function lockTable(databaseUrl, table) {

@@ -1,9 +1,5 @@
-// Locators and actions that the Progress tests share.
-import { expect } from './support/fixtures.js';
-
-export function getButton(container, name) {
-    return container.getByRole('button', { name, exact: true });
-}
+import { expect } from './fixtures.js';
+import { getButton } from './locators.js';
 
 export function getCard(page, name) {
     return page.getByRole('group', { name, exact: true });
