@@ -40,11 +40,11 @@ async function renderSignedInApp() {
 
 function createTask(title) {
     const body = { title, assignee_ids: [context.member.id], due_at: '2099-01-01T00:00:00Z' };
-    return context.fakeServer.request(context.member, 'POST', '/tasks', { body }).body;
+    return context.fakeServer.callApi(context.member, 'POST', '/tasks', { body }).body;
 }
 
 function readTaskState(task) {
-    return context.fakeServer.request(context.member, 'GET', `/tasks/${task.id}`).body.state;
+    return context.fakeServer.callApi(context.member, 'GET', `/tasks/${task.id}`).body.state;
 }
 
 /** Android sends the back button to the open Modal instead of to BackHandler. Throws unless exactly one is open. */

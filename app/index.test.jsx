@@ -42,7 +42,7 @@ test('the phone entry point signs in, restarts from secure storage, starts a tas
     jest.useFakeTimers();
     const logError = jest.spyOn(console, 'error');
     const { fakeServer, member } = context;
-    const { body: task } = fakeServer.request(member, 'POST', '/tasks', {
+    const { body: task } = fakeServer.callApi(member, 'POST', '/tasks', {
         body: { title: 'Service the boiler', assignee_ids: [member.id], due_at: '2099-01-01T12:00:00Z' },
     });
     axios.defaults.adapter = jest.fn(fakeServer.axiosAdapter);

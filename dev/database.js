@@ -86,13 +86,13 @@ export async function assertDatabaseOwnership(name) {
     }
 }
 
-/** Creates an empty database with a unique name, and returns `{ databaseUrl, drop }`. */
+/** Creates an empty database with a unique name, and returns `{ databaseUrl, dropDatabase }`. */
 export async function createTemporaryDatabase(prefix = 'crewdue_test') {
     const name = `${prefix}_${randomBytes(6).toString('hex')}`;
     await createDatabase(name);
     return {
         databaseUrl: getDatabaseUrl(name),
-        async drop() {
+        async dropDatabase() {
             await queryServer(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`);
         },
     };

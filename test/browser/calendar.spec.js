@@ -1,4 +1,4 @@
-import { buildTimeRange, insertMeeting, sendMeetingPatch, sendMeetingResponse } from '../support/meetingFixtures.js';
+import { buildTimeRange, createMeeting, sendMeetingPatch, sendMeetingResponse } from '../support/meetingFixtures.js';
 import { insertMember } from '../support/memberFixtures.js';
 import { insertTasks } from '../support/taskFixtures.js';
 import { expectAccessiblePage } from './support/accessibility.js';
@@ -31,11 +31,11 @@ test("the grid marks all of an admin's own items, except cancelled and declined 
         { creator_id: admin.id, due_at: '2030-03-05T12:00:00Z', title: 'Order cable', state: 'cancelled' },
         { creator_id: colleague.id, due_at: '2030-03-07T12:00:00Z' },
     ]);
-    await insertMeeting(testServer, admin, { title: 'Planning' });
-    const cancelledMeeting = await insertMeeting(testServer, admin, { title: 'Audit', ...buildTimeRange(34) });
+    await createMeeting(testServer, admin, { title: 'Planning' });
+    const cancelledMeeting = await createMeeting(testServer, admin, { title: 'Audit', ...buildTimeRange(34) });
     await sendMeetingPatch(testServer, admin, cancelledMeeting, { state: 'cancelled' });
     const invitation = { title: 'Lunch', ...buildTimeRange(36), attendee_ids: [admin.id] };
-    await sendMeetingResponse(testServer, admin, await insertMeeting(testServer, colleague, invitation), 'declined');
+    await sendMeetingResponse(testServer, admin, await createMeeting(testServer, colleague, invitation), 'declined');
 
     const page = await openApp(admin, { ...buildClockOptions(), viewport: { width: 320, height: 844 } });
     await openCalendar(page);
@@ -95,7 +95,7 @@ const TIMEZONE_CASES = [
 for (const { timezoneId, ranges, expectedLabels } of TIMEZONE_CASES) {
     test(`a meeting marks each day that it overlaps in ${timezoneId}`, async ({ testServer, openApp }) => {
         const member = await insertMember(testServer);
-        await Promise.all(ranges.map((range) => insertMeeting(testServer, member, range)));
+        await Promise.all(ranges.map((range) => createMeeting(testServer, member, range)));
         const page = await openApp(member, { ...buildClockOptions(ranges[0].start_at), timezoneId });
         await openCalendar(page);
         await expectMarkedDays(page, expectedLabels);

@@ -1,4 +1,4 @@
-import { buildTimeRange, insertMeeting, sendMeetingPatch } from '../support/meetingFixtures.js';
+import { buildTimeRange, createMeeting, sendMeetingPatch } from '../support/meetingFixtures.js';
 import { insertColleagues, insertMember } from '../support/memberFixtures.js';
 import { expectAccessiblePage } from './support/accessibility.js';
 import { buildClockOptions, MEETING_DAY_MORNING } from './support/clock.js';
@@ -64,16 +64,16 @@ test('a double booking can be saved, and Meeting detail then offers three free s
     // Earlier rooms were used more recently, which ranks them higher.
     for (const [index, location] of ['Room 4', 'Room 5', 'Room 6', 'Room 7', 'Room 8', 'Room 9', 'Loft'].entries()) {
         const fields = { location, ...buildTimeRange(-48 * (index + 1)) };
-        await Promise.all(organisers.map((organiser) => insertMeeting(testServer, organiser, fields)));
+        await Promise.all(organisers.map((organiser) => createMeeting(testServer, organiser, fields)));
     }
-    await insertMeeting(testServer, ben, {
+    await createMeeting(testServer, ben, {
         title: 'Audit',
         location: 'Room 4',
         ...buildTimeRange(8, 10),
         attendee_ids: [ana.id],
     });
     for (const location of ['Room 5', 'Room 7']) {
-        await insertMeeting(testServer, ben, { location, ...buildTimeRange(9) });
+        await createMeeting(testServer, ben, { location, ...buildTimeRange(9) });
     }
 
     const page = await openApp(ana, buildClockOptions());
@@ -95,9 +95,9 @@ test('a double booking can be saved, and Meeting detail then offers three free s
 
 test('suggestions narrow offline, where the field says that it could not check', async ({ testServer, openApp }) => {
     const { ana, ben } = await insertColleagues(testServer);
-    await insertMeeting(testServer, ana, { location: 'Room 4' });
-    await insertMeeting(testServer, ana, { location: 'Café Müller', ...buildTimeRange(-200) });
-    await insertMeeting(testServer, ben, { location: 'https://meet.example.com/private' });
+    await createMeeting(testServer, ana, { location: 'Room 4' });
+    await createMeeting(testServer, ana, { location: 'Café Müller', ...buildTimeRange(-200) });
+    await createMeeting(testServer, ben, { location: 'https://meet.example.com/private' });
     const page = await openApp(ana, buildClockOptions());
     const locationInput = getTextbox(page, 'Location');
     const suggestions = page.getByRole('group', { name: 'Suggestions' }).getByRole('button');
@@ -152,14 +152,14 @@ test('a link over 200 characters moves whole into the notes, and is still joined
 test('Home shows the next meeting with its room, move and action until it ends', async ({ testServer, openApp }) => {
     const { ana, ben } = await insertColleagues(testServer);
     const fields = { title: 'Stand-up', location: 'Room 4', ...buildTimeRange(7.5), attendee_ids: [ben.id] };
-    const meeting = await insertMeeting(testServer, ana, fields);
+    const meeting = await createMeeting(testServer, ana, fields);
     await sendMeetingPatch(testServer, ana, meeting, { location: 'Room 7 / meet.example.com/a' });
-    await insertMeeting(testServer, ben, {
+    await createMeeting(testServer, ben, {
         title: 'Haulier',
         location: '+1 202-555-0100,,4321#',
         ...buildTimeRange(15),
     });
-    await insertMeeting(testServer, ben, { title: 'Next day', ...buildTimeRange(24) });
+    await createMeeting(testServer, ben, { title: 'Next day', ...buildTimeRange(24) });
 
     const page = await openApp(ben, buildClockOptions());
     const card = page.getByRole('region', { name: 'Next meeting' });

@@ -1,4 +1,4 @@
-import { buildTimeRange, insertMeeting } from '../support/meetingFixtures.js';
+import { buildTimeRange, createMeeting } from '../support/meetingFixtures.js';
 import { insertColleagues } from '../support/memberFixtures.js';
 import { expectAccessiblePage } from './support/accessibility.js';
 import { buildClockOptions, MEETING_DAY_MORNING } from './support/clock.js';
@@ -56,7 +56,7 @@ test('acceptance check 9: postponing is refused without new times, and returns t
     openApp,
 }) => {
     const { ana, ben } = await insertColleagues(testServer);
-    await insertMeeting(testServer, ana, { title: 'Planning', ...buildTimeRange(10, 11.5), attendee_ids: [ben.id] });
+    await createMeeting(testServer, ana, { title: 'Planning', ...buildTimeRange(10, 11.5), attendee_ids: [ben.id] });
     const page = await openApp(ana, buildClockOptions());
     await openCalendar(page);
     await openMeeting(page, 'Planning');
@@ -75,7 +75,7 @@ test('acceptance check 9: postponing is refused without new times, and returns t
     await expect(getVisibleText(page, 'Scheduled')).toBeVisible();
     await expect(getVisibleText(page, 'Tomorrow 14:00–15:30')).toBeVisible();
     await expectSavedMeetings(testServer, ana, [{ ...buildTimeRange(38, 39.5), state: 'scheduled' }]);
-    const { body } = await testServer.request(ben, 'GET', '/notifications');
+    const { body } = await testServer.callApi(ben, 'GET', '/notifications');
     expect(body.items.filter((item) => item.body.startsWith('Ana Ruiz postponed'))).toHaveLength(1);
 });
 

@@ -2,7 +2,7 @@ import { createSmtpSender } from '@crewdue/server/integrations/smtpSender';
 import { enqueueDueReminders } from '@crewdue/server/reminders/scan';
 import { drainDeliveryQueues } from '../support/deliveryJobs.js';
 import { startLoopbackSmtp } from '../support/loopbackSmtp.js';
-import { insertMeeting } from '../support/meetingFixtures.js';
+import { createMeeting } from '../support/meetingFixtures.js';
 import { insertMember } from '../support/memberFixtures.js';
 import { savePreferences } from '../support/notificationFixtures.js';
 import { createTask } from '../support/taskFixtures.js';
@@ -22,8 +22,8 @@ function expectDeviceCount({ pool }, member, expectedCount) {
         .toBe(expectedCount);
 }
 
-function expectPreferences({ request }, member, expectedFields) {
-    return expect.poll(async () => (await request(member, 'GET', '/preferences')).body).toMatchObject(expectedFields);
+function expectPreferences({ callApi }, member, expectedFields) {
+    return expect.poll(async () => (await callApi(member, 'GET', '/preferences')).body).toMatchObject(expectedFields);
 }
 
 test('acceptance check 4: an assigned task is pushed to the assignee and listed in their notifications', async ({
@@ -72,12 +72,12 @@ test('acceptance check 7: a task due in 20 minutes sends one email, and the next
         await expectPreferences(testServer, member, { email: true, lead_minutes: 30, timezone: 'Asia/Tokyo' });
         await expectDeviceCount(testServer, member, 1);
 
-        testServer.clock.set('2030-01-08T12:00:00Z');
+        testServer.clock.setTime('2030-01-08T12:00:00Z');
         await createTask(testServer, member, { title: 'Service the pump', due_at: '2030-01-08T12:20:00Z' });
         // The toast of the reminder's push disappears by itself, so the click must not wait for both scans.
         const toastClick = getButton(page.getByRole('status'), 'Open').click();
         for (const scanTime of ['2030-01-08T12:05:00Z', '2030-01-08T12:10:00Z']) {
-            testServer.clock.set(scanTime);
+            testServer.clock.setTime(scanTime);
             await enqueueDueReminders(testServer.server);
             await drainDeliveryQueues(testServer);
             expect(smtp.messages).toEqual([
@@ -130,8 +130,8 @@ test('a tapped push opens its item, also from a cold start, or says that it was 
 }) => {
     const [creator, member] = [await insertMember(testServer), await insertMember(testServer)];
     const task = await createTask(testServer, creator, { assignee_ids: [member.id] });
-    await testServer.request(creator, 'DELETE', `/tasks/${task.id}`);
-    const meeting = await insertMeeting(testServer, creator, { title: 'Site walk', attendee_ids: [member.id] });
+    await testServer.callApi(creator, 'DELETE', `/tasks/${task.id}`);
+    const meeting = await createMeeting(testServer, creator, { title: 'Site walk', attendee_ids: [member.id] });
 
     const launchPush = { target: { target_type: 'meeting', target_id: meeting.id }, wasTapped: true };
     const page = await openApp(member, {

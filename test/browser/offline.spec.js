@@ -1,6 +1,6 @@
+import { createMeeting } from '../support/meetingFixtures.js';
 import { insertColleagues } from '../support/memberFixtures.js';
 import { createTask, requestComment, requestTaskEdit } from '../support/taskFixtures.js';
-import { insertMeeting } from '../support/meetingFixtures.js';
 import { expectAccessiblePage } from './support/accessibility.js';
 import { buildClockOptions, MEETING_DAY_MORNING } from './support/clock.js';
 import { expect, test } from './support/fixtures.js';
@@ -45,7 +45,7 @@ test('acceptance check 11: a state change made in airplane mode survives a resta
     await expect(getButton(benPage, 'Done: 1')).toBeVisible();
     await anaPage.clock.fastForward(30_000);
     await expect(getButton(anaPage, 'Done, change state')).toBeVisible();
-    const { body } = await testServer.request(ana, 'GET', `/tasks/${task.id}`);
+    const { body } = await testServer.callApi(ana, 'GET', `/tasks/${task.id}`);
     expect(body.events.map(({ kind }) => kind)).toEqual(['created', 'state_changed']);
 });
 
@@ -53,7 +53,7 @@ test('an offline start shows what was loaded, searches it, and says what needs a
     testServer,
     openApp,
 }) => {
-    testServer.clock.set(MEETING_DAY_MORNING);
+    testServer.clock.setTime(MEETING_DAY_MORNING);
     const { ana, ben } = await insertColleagues(testServer);
     const task = await createTask(testServer, ben, {
         title: 'Café signage',
@@ -62,7 +62,7 @@ test('an offline start shows what was loaded, searches it, and says what needs a
     });
     await requestComment(testServer, ben, task, 'Proofs are approved');
     await createTask(testServer, ana, { title: 'Service the lift', due_at: '2030-03-04T16:00:00Z' });
-    await insertMeeting(testServer, ana, { title: 'Handover' });
+    await createMeeting(testServer, ana, { title: 'Handover' });
     const page = await openApp(ana, buildClockOptions());
     await waitForStoredQueries(page, [
         ['members'],

@@ -33,7 +33,7 @@ test('a stuck write can be retried or discarded, and a rejected one keeps its te
     await selectTaskState(page, 'In progress', getTaskRows(page, 'Order tiles'));
     await openTask(page, 'Service the lift');
     await sendComment(page, 'The cable is frayed');
-    await testServer.request(ana, 'DELETE', `/tasks/${deletedTask.id}`);
+    await testServer.callApi(ana, 'DELETE', `/tasks/${deletedTask.id}`);
 
     await getButton(page, '2 changes waiting').click();
     await expect(getVisibleText(page, 'The server has a problem. Crewdue keeps trying.')).toBeVisible();
@@ -119,7 +119,7 @@ test('waiting changes outlast an expired session, and signing out warns before i
     await expect(getTaskRows(page)).toHaveCount(1);
     await setAirplaneMode(page, true);
     await selectTaskState(page, 'Done');
-    await testServer.request(ana, 'POST', '/auth/sign-out');
+    await testServer.callApi(ana, 'POST', '/auth/sign-out');
 
     await setAirplaneMode(page, false);
     await expect(page.getByRole('status')).toContainText('You were signed out');

@@ -32,7 +32,7 @@ test('typed text survives a tapped push, a double tap on Back and the removal of
     await getButton(page, 'Back').click();
     await getButton(page, 'Discard').click();
 
-    await testServer.request(ana, 'DELETE', `/tasks/${task.id}`);
+    await testServer.callApi(ana, 'DELETE', `/tasks/${task.id}`);
     await dispatchPush(page, task, { wasTapped: false });
     await expect(page.getByText('This item was removed')).toBeVisible();
     await expect(page.getByLabel('Comment')).toHaveValue('The key is at reception');

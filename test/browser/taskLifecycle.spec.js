@@ -7,7 +7,7 @@ import { getButton, getVisibleText } from './support/locators.js';
 import { getTaskRows, openTask, selectTaskState } from './support/taskScreens.js';
 
 function pollTasks(testServer, member) {
-    return expect.poll(async () => (await testServer.request(member, 'GET', '/tasks')).body.items);
+    return expect.poll(async () => (await testServer.callApi(member, 'GET', '/tasks')).body.items);
 }
 
 test('acceptance check 5: the assignee completes a task, and its creator is told', async ({ testServer, openApp }) => {

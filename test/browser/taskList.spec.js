@@ -22,7 +22,7 @@ function pollSectionTitles(page) {
 test('Home groups tasks into sections, and a task turns overdue while it is open', async ({ testServer, openApp }) => {
     const { ana } = await insertColleagues(testServer);
     const now = '2030-06-03T10:00:00.000Z';
-    testServer.clock.set(now);
+    testServer.clock.setTime(now);
     await insertTasks(
         testServer,
         [
@@ -41,7 +41,7 @@ test('Home groups tasks into sections, and a task turns overdue while it is open
     await expect(getButton(page, 'Overdue: 0')).toBeVisible();
     await expect(getButton(page, '25 % done, open Progress')).toBeVisible();
 
-    testServer.clock.set('2030-06-03T10:06:00.000Z');
+    testServer.clock.setTime('2030-06-03T10:06:00.000Z');
     await page.clock.fastForward('06:00');
     await pollSectionTitles(page).toEqual(['Overdue', 'Tomorrow', 'Later', 'Closed']);
     await expectAccessiblePage(page);

@@ -8,22 +8,22 @@ function buildAccount(fields) {
 }
 
 async function startRealServer() {
-    const { request, close, accountDirectory } = await createTestServer();
+    const { callApi, close, accountDirectory } = await createTestServer();
 
     async function addMember(fields) {
         const { username, password, ...otherFields } = buildAccount(fields);
         accountDirectory.accounts.push({ crm_id: username, username, password, ...otherFields });
-        const { body } = await request(null, 'POST', '/auth/sign-in', { body: { username, password } });
+        const { body } = await callApi(null, 'POST', '/auth/sign-in', { body: { username, password } });
         return { ...body.member, password, token: body.token };
     }
 
-    return { request, close, addMember };
+    return { callApi, close, addMember };
 }
 
 function startFakeServer() {
-    const { request, close, addMember } = createFakeServer();
-    return { request, close, addMember: (fields) => addMember(buildAccount(fields)) };
+    const { callApi, close, addMember } = createFakeServer();
+    return { callApi, close, addMember: (fields) => addMember(buildAccount(fields)) };
 }
 
-/** Each function resolves to `{ request, addMember, close }`. */
+/** Each function resolves to `{ callApi, addMember, close }`. */
 export const SERVER_FACTORIES = { 'real server': startRealServer, 'fake server': startFakeServer };

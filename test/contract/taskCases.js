@@ -14,9 +14,9 @@ import {
 import { expectBody, expectError } from './contractAssertions.js';
 
 export const TASK_CASES = {
-    async 'tasks are listed in order, filtered and paged'({ server, request, member }) {
+    async 'tasks are listed in order, filtered and paged'({ server, callApi, member }) {
         const listTasks = async (query) =>
-            expectBody(await request(member, 'GET', '/tasks', { query }), 200, buildPageSchema(taskSchema));
+            expectBody(await callApi(member, 'GET', '/tasks', { query }), 200, buildPageSchema(taskSchema));
         const listTitles = ({ items }) => items.map(({ title }) => title);
         await requestStateChange(server, member, await createTask(server, member, { title: 'Closed' }), 'done');
         await createTask(server, member, { title: 'Café' });
@@ -27,14 +27,14 @@ export const TASK_CASES = {
         assert.deepEqual([firstPage, secondPage].map(listTitles), [['Urgent', 'Café'], ['Closed']]);
         assert.equal(secondPage.next_cursor, null);
         assert.deepEqual(listTitles(await listTasks({ search: 'CAFE', state: ['todo', 'done'] })), ['Café']);
-        expectError(await request(member, 'GET', '/tasks', { query: { scope: 'all' } }), 403, 'forbidden');
+        expectError(await callApi(member, 'GET', '/tasks', { query: { scope: 'all' } }), 403, 'forbidden');
     },
 
-    async 'a create is validated and finds its project by name'({ server, request, member }) {
-        const postTask = (fields) => request(member, 'POST', '/tasks', { body: buildTaskBody(member, fields) });
+    async 'a create is validated and finds its project by name'({ server, callApi, member }) {
+        const postTask = (fields) => callApi(member, 'POST', '/tasks', { body: buildTaskBody(member, fields) });
         const task = expectBody(await postTask({ project_name: 'New  office' }), 201, taskSchema);
         assert.equal((await createTask(server, member, { project_name: 'new OFFICE' })).project_id, task.project_id);
-        const { items } = expectBody(await request(member, 'GET', '/projects'), 200, buildListSchema(projectSchema));
+        const { items } = expectBody(await callApi(member, 'GET', '/projects'), 200, buildListSchema(projectSchema));
         assert.equal(items.find(({ id }) => id === task.project_id).name, 'New office');
 
         const duplicate = await postTask({ id: task.id });
@@ -62,7 +62,7 @@ export const TASK_CASES = {
         );
     },
 
-    async 'events report the version that they replaced'({ server, request, member }) {
+    async 'events report the version that they replaced'({ server, callApi, member }) {
         const task = await createTask(server, member);
         const comment = expectBody(await requestComment(server, member, task, 'On it'), 201, taskEventResultSchema);
         assert.deepEqual([comment.task, comment.previous_updated_at], [task, task.updated_at]);
@@ -76,7 +76,7 @@ export const TASK_CASES = {
         });
         expectError(await requestStateChange(server, member, change.task, 'cancelled'), 400, 'invalid_transition');
 
-        const { events } = expectBody(await request(member, 'GET', `/tasks/${task.id}`), 200, taskDetailSchema);
+        const { events } = expectBody(await callApi(member, 'GET', `/tasks/${task.id}`), 200, taskDetailSchema);
         assert.deepEqual(
             events.map(({ kind }) => kind),
             ['created', 'comment', 'state_changed'],
@@ -85,43 +85,43 @@ export const TASK_CASES = {
 
     async 'only the creator deletes a task, and only its members see it'({
         server,
-        request,
+        callApi,
         addMember,
         member,
         colleague,
     }) {
         const task = await createTask(server, member, { assignee_ids: [colleague.id] });
         const path = `/tasks/${task.id}`;
-        expectError(await request(await addMember(), 'GET', path), 404, 'not_found');
-        expectError(await request(colleague, 'DELETE', path), 403, 'forbidden');
+        expectError(await callApi(await addMember(), 'GET', path), 404, 'not_found');
+        expectError(await callApi(colleague, 'DELETE', path), 403, 'forbidden');
         expectError(await requestTaskEdit(server, colleague, task, { title: 'New' }), 403, 'forbidden');
-        expectBody(await request(member, 'DELETE', path), 204);
+        expectBody(await callApi(member, 'DELETE', path), 204);
         expectError(await requestComment(server, colleague, task, 'Too late'), 404, 'not_found');
     },
 
-    async 'a repeated Idempotency-Key gets the first response and writes nothing'({ server, request, member }) {
+    async 'a repeated Idempotency-Key gets the first response and writes nothing'({ server, callApi, member }) {
         const task = await createTask(server, member);
         const path = `/tasks/${task.id}`;
         const headers = { 'idempotency-key': randomUUID() };
         const patchTitle = (title) =>
-            request(member, 'PATCH', path, { headers, body: { title, updated_at: task.updated_at } });
+            callApi(member, 'PATCH', path, { headers, body: { title, updated_at: task.updated_at } });
 
         assert.equal((await patchTitle('')).status, 400);
         const editedTask = expectBody(await patchTitle('First'), 200, taskSchema);
         await requestTaskEdit(server, member, editedTask, { title: 'Second' });
         assert.deepEqual(expectBody(await patchTitle('First'), 200, taskSchema), editedTask);
         expectError(await patchTitle('Third'), 422, 'idempotency_key_reused');
-        const { title, events } = (await request(member, 'GET', path)).body;
+        const { title, events } = (await callApi(member, 'GET', path)).body;
         assert.deepEqual([title, events.length], ['Second', 3]);
     },
 
-    async 'progress counts the visible tasks'({ server, request, member }) {
+    async 'progress counts the visible tasks'({ server, callApi, member }) {
         for (const state of ['done', 'done', 'cancelled']) {
             await requestStateChange(server, member, await createTask(server, member), state);
         }
         await createTask(server, member, { due_at: '2001-01-01T00:00:00Z' });
 
-        const progress = expectBody(await request(member, 'GET', '/progress'), 200, progressSchema);
+        const progress = expectBody(await callApi(member, 'GET', '/progress'), 200, progressSchema);
         const stateCounts = { todo_count: 1, in_progress_count: 0, done_count: 2, cancelled_count: 1 };
         const expectedCounts = { ...stateCounts, overdue_count: 1, on_time_count: 2, percent_done: 67 };
         assert.deepEqual(progress.total, expectedCounts);

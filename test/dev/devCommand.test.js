@@ -27,8 +27,8 @@ async function startDevCommand(context, env) {
 }
 
 test('npm run dev seeds once, prints working logins, stops on SIGINT and keeps its data', async (context) => {
-    const { databaseUrl, drop } = await createTemporaryDatabase();
-    context.after(drop);
+    const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
+    context.after(dropDatabase);
     const ports = await findFreePorts();
     const env = { ...ports, DATABASE_URL: databaseUrl, DEV_DATABASE_NAME: new URL(databaseUrl).pathname.slice(1) };
     const apiBaseUrl = `http://127.0.0.1:${ports.PORT}`;

@@ -55,8 +55,8 @@ export function createFakeServer() {
         return dropsWriteResponses && incomingRequest.method !== 'GET' ? null : response;
     }
 
-    /** Has the signature of a test server's `request`, is synchronous, and ignores the switches. */
-    function request(member, method, path, { body, query, headers } = {}) {
+    /** Has the signature of a test server's `callApi`, is synchronous, and ignores the switches. */
+    function callApi(member, method, path, { body, query, headers } = {}) {
         const authorization = member && `Bearer ${member.token}`;
         return routeRequest(database, { method, path, query, body, headers: { authorization, ...headers } });
     }
@@ -67,17 +67,17 @@ export function createFakeServer() {
         const member = { ...identity, email: null, phone: null, is_admin: false, active: true, ...fields };
         database.members.set(member.id, member);
         database.passwords.set(member.id, password);
-        const { token } = request(null, 'POST', '/auth/sign-in', { body: { username, password } }).body;
+        const { token } = callApi(null, 'POST', '/auth/sign-in', { body: { username, password } }).body;
         return { ...member, password, token };
     }
 
-    async function listen() {
+    async function listenOnLoopback() {
         httpServer = createHttpServer(answerRequest).listen(0, '127.0.0.1');
         await once(httpServer, 'listening');
         return `http://127.0.0.1:${httpServer.address().port}`;
     }
 
-    function close() {
+    function closeServer() {
         httpServer?.close().closeAllConnections();
     }
 
@@ -89,10 +89,10 @@ export function createFakeServer() {
     return {
         database,
         addMember,
-        request,
+        callApi,
         setSwitches,
-        listen,
-        close,
+        listen: listenOnLoopback,
+        close: closeServer,
         axiosAdapter: createAxiosAdapter(answerRequest),
     };
 }

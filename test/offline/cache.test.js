@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { getProgress } from '@crewdue/app/src/api/progress.js';
 import { MEMBERS_QUERY, PROJECTS_QUERY } from '@crewdue/app/src/stores/cache/referenceQueries.js';
 import { overlayTaskCounts } from '@crewdue/app/src/stores/writes/pendingCounts.js';
-import { buildMeetingBody, insertMeeting } from '../support/meetingFixtures.js';
+import { buildMeetingBody, createMeeting } from '../support/meetingFixtures.js';
 import { buildTaskBody, createTask, requestTaskEdit } from '../support/taskFixtures.js';
 import { holdNextResponse, startScenario } from './support/scenario.js';
 
@@ -80,7 +80,7 @@ test('an acknowledged write stays on screen when an older list response arrives,
     releaseResponse();
     await slowRefresh;
     subscriptions.forEach((unsubscribe) => unsubscribe());
-    await device.restart();
+    await device.restartApp();
     recordState();
     assert.deepEqual([...displayedStates], ['done']);
     assert.deepEqual(listTitles(device.readList('task', { state: ['done'] })), ['Order tiles']);
@@ -143,7 +143,7 @@ test('a project that a write created by name is known before the projects reload
     await device.replayQueue();
     assert.deepEqual(
         device.scope.queryClient.getQueryData(PROJECTS_QUERY.queryKey),
-        server.request(member, 'GET', '/projects').body.items,
+        server.callApi(member, 'GET', '/projects').body.items,
     );
 });
 
@@ -163,7 +163,7 @@ test('a captive portal’s answers leave the cache as it was', async (context) =
 test('the stored cache stays under 2 MB, and browsing details evicts no other kind of data', async (context) => {
     const scenario = await startScenario(context);
     const { server, member, device } = scenario;
-    const meeting = await insertMeeting(server, member);
+    const meeting = await createMeeting(server, member);
     await device.loadQuery(MEMBERS_QUERY);
     await device.loadList('meeting', {}, { loadAll: true });
     const tasks = await createTasks(scenario, 320, { description: '😀'.repeat(2000) });
@@ -176,7 +176,7 @@ test('the stored cache stays under 2 MB, and browsing details evicts no other ki
             assert.ok(byteCount < 2_000_000, `${byteCount} bytes are stored after ${index + 1} details`);
         }
     }
-    await device.restart();
+    await device.restartApp();
     assert.equal(device.scope.queryClient.getQueryData(MEMBERS_QUERY.queryKey).length, 2);
     assert.deepEqual(device.readList('meeting', {}, { loadAll: true }), [meeting]);
     assert.deepEqual(device.readList('task'), [scenario.task]);
@@ -205,6 +205,6 @@ test('in a list of 1,000 tasks a write and a refresh change the identity of one,
     assert.deepEqual(device.readList('task'), tasksBeforeRefresh);
 
     await device.scope.flushCache();
-    await device.restart();
+    await device.restartApp();
     assert.deepEqual(device.readList('task'), tasksBeforeRefresh.slice(0, 650));
 });

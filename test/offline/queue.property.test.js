@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { describeWrite } from '@crewdue/app/src/utils/writeDescriptions.js';
 import fc from 'fast-check';
-import { insertMeeting } from '../support/meetingFixtures.js';
+import { createMeeting } from '../support/meetingFixtures.js';
 import { createScenario, listToastMessages } from './support/scenario.js';
 import { COLLEAGUE_FIELDS, SEQUENCE_STEPS, skipEventLoopTurns } from './support/sequenceSteps.js';
 
@@ -45,7 +45,7 @@ async function startRun(scenario, latencies) {
     const { server, member, colleague, task, device } = scenario;
     const inactiveMember = server.addMember({ username: 'cleo' });
     server.database.members.get(inactiveMember.id).active = false;
-    const invitation = await insertMeeting(server, colleague, { attendee_ids: [member.id] });
+    const invitation = await createMeeting(server, colleague, { attendee_ids: [member.id] });
     await device.loadList('meeting');
     await device.scope.flushCache();
     let textCount = 0;
@@ -134,7 +134,7 @@ async function assertScreensEqualServer({ server, member, device }) {
     await device.scope.queryClient.cancelQueries();
     for (const targetType of ['task', 'meeting']) {
         await device.loadList(targetType);
-        assert.deepEqual(device.readList(targetType), server.request(member, 'GET', `/${targetType}s`).body.items);
+        assert.deepEqual(device.readList(targetType), server.callApi(member, 'GET', `/${targetType}s`).body.items);
     }
 }
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
-import { buildMeetingBody, buildTimeRange, insertMeeting } from '../support/meetingFixtures.js';
+import { buildMeetingBody, buildTimeRange, createMeeting } from '../support/meetingFixtures.js';
 import { buildTaskBody, createTask } from '../support/taskFixtures.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { failStorage } from './support/memoryStorage.js';
@@ -14,8 +14,8 @@ function listComments({ events }) {
 
 test('every kind of write shows at once as pending, survives a restart and is then applied', async (context) => {
     const { server, member, colleague, task, device, readServerTask } = await startScenario(context);
-    const invitation = await insertMeeting(server, colleague, { title: 'Review', attendee_ids: [member.id] });
-    const ownMeeting = await insertMeeting(server, member);
+    const invitation = await createMeeting(server, colleague, { title: 'Review', attendee_ids: [member.id] });
+    const ownMeeting = await createMeeting(server, member);
     await device.loadList('meeting');
     await device.scope.flushCache();
     device.setNetwork(false);
@@ -50,7 +50,7 @@ test('every kind of write shows at once as pending, survives a restart and is th
         );
     }
     assertScreens(true);
-    await device.restart();
+    await device.restartApp();
     assertScreens(true);
     await device.replayQueue();
     assertScreens(false);
@@ -60,8 +60,8 @@ test('every kind of write shows at once as pending, survives a restart and is th
         readServerTask(taskId).events.map(({ kind }) => kind),
         expectedEventKinds,
     );
-    assert.deepEqual(device.readList('task'), server.request(member, 'GET', '/tasks').body.items);
-    assert.deepEqual(device.readList('meeting'), server.request(member, 'GET', '/meetings').body.items);
+    assert.deepEqual(device.readList('task'), server.callApi(member, 'GET', '/tasks').body.items);
+    assert.deepEqual(device.readList('meeting'), server.callApi(member, 'GET', '/meetings').body.items);
 });
 
 test('the queue takes 100 writes and refuses the 101st, also when all arrive at once', async (context) => {
@@ -123,7 +123,7 @@ test('a cache that cannot be stored or read costs no write', async (context) => 
         .filter((key) => key.includes('/cache/'))
         .forEach((key) => device.entries.set(key, '{"ver'));
 
-    await device.restart();
+    await device.restartApp();
     await device.replayQueue();
     assert.deepEqual([readServerTask().state, device.queue.writes], ['done', []]);
 });
@@ -133,7 +133,7 @@ test('a queue that could not be read at start is not overwritten by the next wri
     device.setNetwork(false);
     await device.actions.enqueueTaskComment(task, 'First');
     device.beforeStorageOperation = failStorage('getItem', '/queue');
-    await device.restart();
+    await device.restartApp();
     await assert.rejects(device.actions.enqueueTaskComment(task, 'Refused'), { code: 'storage_failed' });
 
     device.beforeStorageOperation = () => {};
@@ -149,7 +149,7 @@ test('a queue that could not be read at start is reported, and sent at the next 
     device.setNetwork(false);
     await device.actions.enqueueTaskStateChange(task, 'done');
     device.beforeStorageOperation = failStorage('getItem', '/queue');
-    await device.restart();
+    await device.restartApp();
     assert.deepEqual(listToastMessages(), ['Changes that were waiting on this phone could not be read']);
 
     device.beforeStorageOperation = () => {};
@@ -160,8 +160,8 @@ test('a queue that could not be read at start is reported, and sent at the next 
 test('two app instances on one storage, such as browser tabs, keep each other’s writes', async (context) => {
     const { server, task, device, readServerTask } = await startScenario(context);
     const otherTab = Object.assign(createTestDevice({ adapter: server.axiosAdapter }), { entries: device.entries });
-    context.after(otherTab.kill);
-    await otherTab.restart();
+    context.after(otherTab.killApp);
+    await otherTab.restartApp();
     const tabs = [device, otherTab];
     tabs.forEach((tab) => tab.setNetwork(false));
     const texts = ['First', 'Second', 'Third', 'Fourth'];
@@ -169,7 +169,7 @@ test('two app instances on one storage, such as browser tabs, keep each other’
         await tabs[index % 2].actions.enqueueTaskComment(task, text);
     }
 
-    await device.restart();
+    await device.restartApp();
     await Promise.all(tabs.map((tab) => tab.replayQueue()));
     assert.deepEqual([listComments(readServerTask()), listToastMessages()], [texts, []]);
 });
@@ -179,7 +179,7 @@ test('each truncated queue or queue of an unknown version is set aside and repor
     const queueTexts = ['{"version":2,"writes":[],"rejectedWrites":[],"versionLinks":[]}', '{"version":1,"wri'];
     for (const queueText of queueTexts) {
         device.entries.set(`crewdue/${member.id}/queue`, queueText);
-        await device.restart();
+        await device.restartApp();
     }
     await device.actions.enqueueTaskStateChange(task, 'done');
     await device.replayQueue();
@@ -198,20 +198,20 @@ test('a version 1 queue opens whole and is applied', async (context) => {
     const { writes, rejectedWrites, versionLinks } = JSON.parse(queueText);
     const member = server.addMember({ id: '00000000-0000-4000-8000-00000000000a', username: 'cleo' });
     await createTask(server, member, { id: '00000000-0000-4000-8000-0000000000b2' });
-    await insertMeeting(server, colleague, { id: '00000000-0000-4000-8000-0000000000c2', attendee_ids: [member.id] });
-    await insertMeeting(server, member, { id: '00000000-0000-4000-8000-0000000000c3' });
+    await createMeeting(server, colleague, { id: '00000000-0000-4000-8000-0000000000c2', attendee_ids: [member.id] });
+    await createMeeting(server, member, { id: '00000000-0000-4000-8000-0000000000c3' });
     await device.dataLayer.signOut();
     await signInMember(device, member);
     device.setNetwork(false);
     device.entries.set(`crewdue/${member.id}/queue`, queueText);
 
-    await device.restart();
+    await device.restartApp();
     const { isLoaded, lastFailure, ...restoredQueue } = device.queue;
     assert.deepEqual(restoredQueue, { writes, rejectedWrites, versionLinks });
     assert.equal(device.readList('task')[0].project_name, 'Riverside');
 
     await device.replayQueue();
-    const [tasks, meetings] = ['/tasks', '/meetings'].map((path) => server.request(member, 'GET', path).body.items);
+    const [tasks, meetings] = ['/tasks', '/meetings'].map((path) => server.callApi(member, 'GET', path).body.items);
     assert.deepEqual([device.queue.writes, listToastMessages()], [[], []]);
     assert.deepEqual(
         tasks.map(({ title, state }) => [title, state]),

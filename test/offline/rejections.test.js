@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildTimeRange, insertMeeting, sendMeetingPatch } from '../support/meetingFixtures.js';
+import { buildTimeRange, createMeeting, sendMeetingPatch } from '../support/meetingFixtures.js';
 import { buildTaskBody, createTask, requestTaskEdit } from '../support/taskFixtures.js';
 import { buildRefusal, listToastMessages, listToasts, startScenario } from './support/scenario.js';
 
@@ -57,7 +57,7 @@ test('a rejected create takes its dependants with it under one toast, and the re
     assert.deepEqual(device.readList('task'), [server.database.tasks.get(task.id)]);
     assert.equal(device.readTask(task.id).state, 'done');
 
-    await device.restart();
+    await device.restartApp();
     const [rejectedCreate, rejectedComment] = device.queue.rejectedWrites;
     await device.scope.editAgain(rejectedCreate);
     const expectedDraft = buildTaskBody(colleague, { title: 'Fit doors', description: 'Oak', project_id: null });
@@ -67,7 +67,7 @@ test('a rejected create takes its dependants with it under one toast, and the re
 
 test('a write to a deleted task removes the task, and its text opens as a new task', async (context) => {
     const { server, colleague, task, device } = await startScenario(context);
-    server.request(colleague, 'DELETE', `/tasks/${task.id}`);
+    server.callApi(colleague, 'DELETE', `/tasks/${task.id}`);
     await device.actions.enqueueTaskComment(task, 'Ordered 40 boxes');
     await device.replayQueue();
 
@@ -95,7 +95,7 @@ test('a rejected delete brings the task back', async (context) => {
 
 test('a reply to a meeting that has since moved is rejected, and the new time is shown', async (context) => {
     const { server, member, colleague, device } = await startScenario(context);
-    const meeting = await insertMeeting(server, colleague, { attendee_ids: [member.id] });
+    const meeting = await createMeeting(server, colleague, { attendee_ids: [member.id] });
     await device.loadList('meeting');
     const { body: movedMeeting } = sendMeetingPatch(server, colleague, meeting, buildTimeRange(14));
     await device.actions.enqueueMeetingResponse(meeting, 'accepted');

@@ -25,7 +25,7 @@ async function enqueueTaskHistory({ actions, readTask }, assignee, title) {
 }
 
 test('replaying 100 writes while the real server is killed and restarted loses and duplicates nothing', async (context) => {
-    const { databaseUrl, drop } = await createTemporaryDatabase();
+    const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
     const crm = await startLoopbackCrm({ users: [buildCrmUser('ana'), buildCrmUser('ben')] });
     const client = new pg.Client(databaseUrl);
     const device = createTestDevice({});
@@ -38,8 +38,8 @@ test('replaying 100 writes while the real server is killed and restarted loses a
     }
 
     context.after(async () => {
-        await Promise.all([device.kill(), killServer(), crm.close(), client.end()]);
-        await drop();
+        await Promise.all([device.killApp(), killServer(), crm.close(), client.end()]);
+        await dropDatabase();
     });
 
     /** The notification insert waits for a lock, so the process dies inside the write's transaction. */
@@ -79,7 +79,7 @@ test('replaying 100 writes while the real server is killed and restarted loses a
 
     await client.connect();
     server = await startServerProcess(env);
-    await device.restart();
+    await device.restartApp();
     await device.dataLayer.signIn({ username: 'ana', password: crm.users[0].password });
     const [assignee] = (await client.query("SELECT id FROM members WHERE username = 'ben'")).rows;
     device.setNetwork(false);

@@ -10,7 +10,7 @@ import { CREDENTIALS_KEY } from './support/testDevice.js';
 test('a member starts the app offline with their profile and cached list', async (context) => {
     const { member, task, device } = await startScenario(context);
     device.setNetwork(false);
-    await device.restart();
+    await device.restartApp();
 
     assert.deepEqual([device.session.status, device.session.profile.member.id], ['signedIn', member.id]);
     assert.deepEqual(device.readList('task'), [task]);
@@ -24,7 +24,7 @@ test('a changed profile is picked up and stored', async (context) => {
     await device.dataLayer.refreshSession();
     server.setSwitches({ refusal: { status: 200, body: { captive: true } } });
     await device.dataLayer.refreshSession();
-    await device.restart();
+    await device.restartApp();
     assert.equal(device.session.profile.member.is_admin, true);
 });
 
@@ -70,7 +70,7 @@ test('signing out offline clears everything, and ends the server session once a 
 
     await device.dataLayer.signOut();
     assert.equal(useCalendarStore.getState().selectedDay, null);
-    await device.restart();
+    await device.restartApp();
     assert.deepEqual([device.session.status, [...device.entries.keys()]], ['signedOut', [CREDENTIALS_KEY]]);
     assert.equal(server.database.sessions.has(token), true);
 
@@ -84,7 +84,7 @@ test('a member who signs out while storage is full is still signed out after a r
     device.setNetwork(false);
     device.beforeStorageOperation = failStorage('setItem');
     await device.dataLayer.signOut();
-    await device.restart();
+    await device.restartApp();
     assert.deepEqual([device.session.status, device.entries.size], ['signedOut', 0]);
 });
 

@@ -33,11 +33,11 @@ export async function startDatabaseProxy(targetUrl) {
         databaseUrl: url.href,
         sentChunkCount: 0,
         /** Drops every connection and refuses new ones. */
-        stop() {
+        stopProxy() {
             listener.close();
             clientSockets.forEach((socket) => socket.destroy());
         },
-        restart: () => once(listener.listen(url.port, '127.0.0.1'), 'listening'),
+        restartProxy: () => once(listener.listen(url.port, '127.0.0.1'), 'listening'),
     };
     return proxy;
 }

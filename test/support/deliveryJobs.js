@@ -23,6 +23,6 @@ export async function drainDeliveryQueues({ server, pool }, waitOptions) {
 
 /** Advances the injected clock and, since pg-boss reads the database's clock, the start time of each waiting job. */
 export async function advanceTime({ clock, pool }, durationMs) {
-    clock.advance(durationMs);
+    clock.advanceTime(durationMs);
     await pool.query(`UPDATE pgboss.job SET start_after = start_after - $1 * interval '1 ms'`, [durationMs]);
 }

@@ -11,17 +11,17 @@ export function buildMeetingBody(fields) {
 }
 
 /** Creates a meeting through the API, so its attendees are invited, and returns it. */
-export async function insertMeeting(testServer, organiser, fields) {
-    const response = await testServer.request(organiser, 'POST', '/meetings', { body: buildMeetingBody(fields) });
+export async function createMeeting(testServer, organiser, fields) {
+    const response = await testServer.callApi(organiser, 'POST', '/meetings', { body: buildMeetingBody(fields) });
     assert.equal(response.status, 201, JSON.stringify(response.body));
     return response.body;
 }
 
 export function sendMeetingPatch(testServer, member, meeting, fields) {
     const body = { updated_at: meeting.updated_at, ...fields };
-    return testServer.request(member, 'PATCH', `/meetings/${meeting.id}`, { body });
+    return testServer.callApi(member, 'PATCH', `/meetings/${meeting.id}`, { body });
 }
 
 export function sendMeetingResponse(testServer, member, meeting, response, fields) {
-    return testServer.request(member, 'POST', `/meetings/${meeting.id}/response`, { body: { response, ...fields } });
+    return testServer.callApi(member, 'POST', `/meetings/${meeting.id}/response`, { body: { response, ...fields } });
 }

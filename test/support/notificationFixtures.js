@@ -5,7 +5,7 @@ import { DEFAULT_PREFERENCES } from '@crewdue/domain/preferences/rules';
 /** Registers a device for the session of `member`, and returns its push token. */
 export async function registerDevice(testServer, member, pushToken = randomUUID()) {
     const body = { push_token: pushToken, platform: 'android' };
-    const response = await testServer.request(member, 'PUT', '/devices', { body });
+    const response = await testServer.callApi(member, 'PUT', '/devices', { body });
     assert.equal(response.status, 204);
     return pushToken;
 }
@@ -13,12 +13,12 @@ export async function registerDevice(testServer, member, pushToken = randomUUID(
 /** Saves the default preferences with `fields` changed. */
 export async function savePreferences(testServer, member, fields) {
     const body = { ...DEFAULT_PREFERENCES, ...fields };
-    const response = await testServer.request(member, 'PUT', '/preferences', { body });
+    const response = await testServer.callApi(member, 'PUT', '/preferences', { body });
     assert.equal(response.status, 200);
 }
 
 export async function getNotificationPage(testServer, member, query) {
-    const response = await testServer.request(member, 'GET', '/notifications', { query });
+    const response = await testServer.callApi(member, 'GET', '/notifications', { query });
     assert.equal(response.status, 200);
     return response.body;
 }

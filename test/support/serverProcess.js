@@ -69,8 +69,8 @@ function readStartOptions() {
 }
 
 /**
- * Starts the production server on a free port: directly, or with `npm start` if `installDirectory` is given. `stop()`
- * sends SIGTERM and resolves to the exit code.
+ * Starts the production server on a free port: directly, or with `npm start` if `installDirectory` is given.
+ * `stopServer()` sends SIGTERM and resolves to the exit code.
  */
 export async function startServerProcess(env, installDirectory) {
     const port = await findFreePort();
@@ -80,13 +80,13 @@ export async function startServerProcess(env, installDirectory) {
         ? spawnCommand(['npm', 'start', '--no-update-notifier'], serverEnv, installDirectory)
         : spawnScript('server/src/main.js', serverEnv, readStartOptions());
 
-    function stop() {
+    function stopServer() {
         script.child.kill('SIGTERM');
         return script.exitCode;
     }
 
-    /** Has the signature and the result of a test server's `request`. */
-    async function request(member, method, path, { body, query } = {}) {
+    /** Has the signature and the result of a test server's `callApi`. */
+    async function callApi(member, method, path, { body, query } = {}) {
         const response = await fetch(`${url}${path}?${new URLSearchParams(query)}`, {
             method,
             headers: { 'content-type': 'application/json', ...(member && { authorization: `Bearer ${member.token}` }) },
@@ -101,9 +101,9 @@ export async function startServerProcess(env, installDirectory) {
     }
 
     const isListening = () => script.output.includes(`Server listening at ${url}`);
-    await waitUntil(() => isListening() || script.child.exitCode !== null, { timeoutMs: 60_000 }).catch(stop);
+    await waitUntil(() => isListening() || script.child.exitCode !== null, { timeoutMs: 60_000 }).catch(stopServer);
     if (!isListening()) {
         throw new Error(`The server did not start:\n${script.output}`);
     }
-    return Object.assign(script, { url, request, stop });
+    return Object.assign(script, { url, callApi, stopServer });
 }

@@ -11,7 +11,7 @@ export function buildTaskBody(assignee, fields = {}) {
 
 /** Creates a task through the API, with its event and notifications, and returns it. */
 export async function createTask(testServer, creator, fields = {}) {
-    const response = await testServer.request(creator, 'POST', '/tasks', { body: buildTaskBody(creator, fields) });
+    const response = await testServer.callApi(creator, 'POST', '/tasks', { body: buildTaskBody(creator, fields) });
     assert.equal(response.status, 201, JSON.stringify(response.body));
     return response.body;
 }
@@ -19,17 +19,17 @@ export async function createTask(testServer, creator, fields = {}) {
 /** Requests a change from `task.state` to `toState`, and returns the response. */
 export function requestStateChange(testServer, member, task, toState, fields = {}) {
     const body = { kind: 'state_changed', from_state: task.state, to_state: toState, ...fields };
-    return testServer.request(member, 'POST', `/tasks/${task.id}/events`, { body });
+    return testServer.callApi(member, 'POST', `/tasks/${task.id}/events`, { body });
 }
 
 /** Requests an edit from `task.updated_at`, and returns the response. */
 export function requestTaskEdit(testServer, member, task, fields) {
     const body = { updated_at: task.updated_at, ...fields };
-    return testServer.request(member, 'PATCH', `/tasks/${task.id}`, { body });
+    return testServer.callApi(member, 'PATCH', `/tasks/${task.id}`, { body });
 }
 
 export function requestComment(testServer, member, task, text) {
-    return testServer.request(member, 'POST', `/tasks/${task.id}/events`, { body: { kind: 'comment', text } });
+    return testServer.callApi(member, 'POST', `/tasks/${task.id}/events`, { body: { kind: 'comment', text } });
 }
 
 export async function insertProject({ pool, organisation }, { name, archived = false, org_id = organisation.id }) {

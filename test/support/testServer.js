@@ -14,15 +14,15 @@ export const TEST_ENV = {
     LOG_LEVEL: 'error',
 };
 
-/** Follows real time until `set` or `advance` is called, and is fixed from then on. */
+/** Follows real time until `setTime` or `advanceTime` is called, and is fixed from then on. */
 function createTestClock(initialTime) {
     let fixedTime = initialTime;
     const clock = {
         now: () => new Date(fixedTime ?? Date.now()),
-        set(time) {
+        setTime(time) {
             fixedTime = time;
         },
-        advance(durationMs) {
+        advanceTime(durationMs) {
             fixedTime = clock.now().getTime() + durationMs;
         },
     };
@@ -50,18 +50,18 @@ async function assertResponseMatchesSchema(request, reply, payload) {
  * @param {Function} [options.configure] Receives the Fastify instance before it is ready.
  */
 export async function createTestServer({ env, accounts, now, configure, ...overrides } = {}) {
-    const { databaseUrl, drop } = await createTemporaryDatabase();
+    const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
     let pool;
     let server;
 
-    async function close() {
+    async function closeServer() {
         await server?.close();
         await pool?.end();
-        await drop();
+        await dropDatabase();
     }
 
     /** Sends a request as `member`, or without a token when `member` is null. */
-    async function request(member, method, url, { body, query, headers } = {}) {
+    async function callApi(member, method, url, { body, query, headers } = {}) {
         const authorization = member && { authorization: `Bearer ${member.token}` };
         const response = await server.inject({ method, url, query, body, headers: { ...authorization, ...headers } });
         return { status: response.statusCode, headers: response.headers, body: response.body ? response.json() : null };
@@ -84,10 +84,10 @@ export async function createTestServer({ env, accounts, now, configure, ...overr
         await configure?.(server);
         await server.ready();
         const organisation = await getPrimaryOrganisation(pool);
-        const listen = () => server.listen({ host: '127.0.0.1', port: 0 });
-        return { ...dependencies, server, organisation, request, listen, close };
+        const listenOnLoopback = () => server.listen({ host: '127.0.0.1', port: 0 });
+        return { ...dependencies, server, organisation, callApi, listen: listenOnLoopback, close: closeServer };
     } catch (error) {
-        await close();
+        await closeServer();
         throw error;
     }
 }

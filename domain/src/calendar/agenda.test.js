@@ -7,12 +7,19 @@ process.env.TZ = 'Asia/Kathmandu';
 const MEMBER = { id: 'member' };
 const DECLINED = { attendees: [{ member_id: MEMBER.id, response: 'declined' }] };
 
-function toTimestamp(dayAndTime) {
+function buildTimestamp(dayAndTime) {
     return new Date(`2027-01-${dayAndTime}`).toISOString();
 }
 
 function createMeeting(id, start, end, fields) {
-    return { id, start_at: toTimestamp(start), end_at: toTimestamp(end), state: 'scheduled', attendees: [], ...fields };
+    return {
+        id,
+        start_at: buildTimestamp(start),
+        end_at: buildTimestamp(end),
+        state: 'scheduled',
+        attendees: [],
+        ...fields,
+    };
 }
 
 test('buildAgendasByDay lists cancelled and declined items but does not count them', () => {
@@ -22,9 +29,9 @@ test('buildAgendasByDay lists cancelled and declined items but does not count th
         createMeeting('declined', '10T10:00', '10T11:00', DECLINED),
     ];
     const tasks = [
-        { id: 'done', due_at: toTimestamp('09T23:59'), state: 'done' },
-        { id: 'todo', due_at: toTimestamp('09T00:00'), state: 'todo' },
-        { id: 'cancelled task', due_at: toTimestamp('10T12:00'), state: 'cancelled' },
+        { id: 'done', due_at: buildTimestamp('09T23:59'), state: 'done' },
+        { id: 'todo', due_at: buildTimestamp('09T00:00'), state: 'todo' },
+        { id: 'cancelled task', due_at: buildTimestamp('10T12:00'), state: 'cancelled' },
     ];
     const summaries = Array.from(buildAgendasByDay({ meetings, tasks }, MEMBER), ([dayKey, agenda]) => [
         dayKey,
@@ -58,6 +65,6 @@ test('findNextMeeting returns the meeting that is under way, about to start or l
         ['08T17:00', undefined],
     ];
     for (const [time, expectedId] of cases) {
-        assert.equal(findNextMeeting(meetings, MEMBER, new Date(toTimestamp(time)))?.id, expectedId);
+        assert.equal(findNextMeeting(meetings, MEMBER, new Date(buildTimestamp(time)))?.id, expectedId);
     }
 });

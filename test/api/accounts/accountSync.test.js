@@ -7,7 +7,7 @@ import { createTask } from '../../support/taskFixtures.js';
 import { createCrmTestServer } from './crmTestServer.js';
 
 const testServer = await createCrmTestServer();
-const { crm, pool, request, reset, signIn, listMirroredMembers } = testServer;
+const { crm, pool, callApi, resetAccounts, signIn, listMirroredMembers } = testServer;
 after(testServer.close);
 
 /** Returns `count` users whose ids, and so whose positions in the listing, ascend. */
@@ -34,7 +34,7 @@ function interceptSecondPage(action) {
 
 test('new, renamed, promoted and demoted accounts follow at the next sync, and keep their tasks and tokens', async () => {
     const [renamedUser, demotedUser] = [buildCrmUser('ana'), buildCrmUser('ben', { type: 'admin' })];
-    await reset([renamedUser, demotedUser]);
+    await resetAccounts([renamedUser, demotedUser]);
     const [renamedMember, demotedMember] = [await signInAsMember(renamedUser), await signInAsMember(demotedUser)];
     const task = await createTask(testServer, renamedMember);
     Object.assign(renamedUser, {
@@ -49,32 +49,32 @@ test('new, renamed, promoted and demoted accounts follow at the next sync, and k
     const counts = await syncAccounts(testServer);
 
     assert.deepEqual(counts, { accountCount: 3, createdCount: 1, updatedCount: 2, deactivatedCount: 0 });
-    const { member } = (await request(renamedMember, 'GET', '/me')).body;
+    const { member } = (await callApi(renamedMember, 'GET', '/me')).body;
     assert.deepEqual(
         [member.id, member.username, member.display_name, member.email],
         [renamedMember.id, 'ana.ruiz', 'Ana Ruiz', 'ar@example.com'],
     );
-    assert.deepEqual((await request(renamedMember, 'GET', '/tasks?scope=assigned')).body.items, [task]);
-    assert.equal((await request(renamedMember, 'GET', '/tasks?scope=all')).status, 200);
-    assert.equal((await request(demotedMember, 'GET', '/tasks?scope=all')).status, 403);
+    assert.deepEqual((await callApi(renamedMember, 'GET', '/tasks?scope=assigned')).body.items, [task]);
+    assert.equal((await callApi(renamedMember, 'GET', '/tasks?scope=all')).status, 200);
+    assert.equal((await callApi(demotedMember, 'GET', '/tasks?scope=all')).status, 403);
     assert.equal((await signIn(crm.users[2])).status, 200);
 });
 
 test('a disabled member loses tokens and devices, stays named, and returns without them', async () => {
     const [user, otherUser] = buildUsers(2);
-    await reset([user, otherUser]);
+    await resetAccounts([user, otherUser]);
     const [member, otherMember] = [await signInAsMember(user), await signInAsMember(otherUser)];
     const countDevices = async () =>
         (await pool.query('SELECT FROM devices WHERE member_id = $1', [member.id])).rowCount;
-    await request(member, 'PUT', '/devices', { body: { push_token: 'push-token', platform: 'ios' } });
+    await callApi(member, 'PUT', '/devices', { body: { push_token: 'push-token', platform: 'ios' } });
     assert.equal(await countDevices(), 1);
 
     user.isActive = false;
     await syncAccounts(testServer);
 
-    assert.equal((await request(member, 'GET', '/me')).body.code, 'unauthenticated');
+    assert.equal((await callApi(member, 'GET', '/me')).body.code, 'unauthenticated');
     assert.equal(await countDevices(), 0);
-    const { items } = (await request(otherMember, 'GET', '/members')).body;
+    const { items } = (await callApi(otherMember, 'GET', '/members')).body;
     assert.deepEqual(
         items.find(({ id }) => id === member.id),
         { id: member.id, username: 'user0', display_name: 'Name of user0', is_admin: false, active: false },
@@ -83,13 +83,13 @@ test('a disabled member loses tokens and devices, stays named, and returns witho
     user.isActive = true;
     await syncAccounts(testServer);
 
-    assert.equal((await request(member, 'GET', '/me')).status, 401);
+    assert.equal((await callApi(member, 'GET', '/me')).status, 401);
     assert.equal((await signInAsMember(user)).id, member.id);
 });
 
 test('accounts can swap usernames, and a new account that takes one over inherits nothing', async () => {
     const users = buildUsers(3);
-    await reset(users);
+    await resetAccounts(users);
     const replacedMember = await signInAsMember(users[2]);
     await createTask(testServer, replacedMember);
     [users[0].userName, users[1].userName] = ['user1', 'user0'];
@@ -107,12 +107,12 @@ test('accounts can swap usernames, and a new account that takes one over inherit
             ['user2', newUser.id, true],
         ],
     );
-    assert.deepEqual((await request(await signInAsMember(newUser), 'GET', '/tasks')).body.items, []);
+    assert.deepEqual((await callApi(await signInAsMember(newUser), 'GET', '/tasks')).body.items, []);
 });
 
 test('a sync leaves imported members and other organisations alone', async () => {
     const [user] = buildUsers(1);
-    await reset([user]);
+    await resetAccounts([user]);
     const { id: orgId } = await insertOrganisation(testServer);
     const members = [
         await insertMember(testServer),
@@ -122,13 +122,13 @@ test('a sync leaves imported members and other organisations alone', async () =>
     await syncAccounts(testServer);
 
     for (const member of members) {
-        assert.equal((await request(member, 'GET', '/me')).status, 200);
+        assert.equal((await callApi(member, 'GET', '/me')).status, 200);
     }
 });
 
 test("an imported member becomes an account's by crm_id, and is deactivated if only the username matches", async () => {
     const users = buildUsers(2);
-    await reset(users, { isSynced: false });
+    await resetAccounts(users, { isSynced: false });
     const linkedMember = await insertMember(testServer, { crm_id: users[0].id });
     const unlinkedMember = await insertMember(testServer, { username: 'User1' });
 
@@ -136,7 +136,7 @@ test("an imported member becomes an account's by crm_id, and is deactivated if o
 
     assert.equal((await signInAsMember(users[0])).id, linkedMember.id);
     assert.notEqual((await signInAsMember(users[1])).id, unlinkedMember.id);
-    assert.equal((await request(unlinkedMember, 'GET', '/me')).status, 401);
+    assert.equal((await callApi(unlinkedMember, 'GET', '/me')).status, 401);
 });
 
 const LISTING_FAULTS = [
@@ -163,7 +163,7 @@ const LISTING_FAULTS = [
 
 for (const [name, expectedMessage, injectFault] of LISTING_FAULTS) {
     test(`${name} fails the sync with its cause and changes no member`, async () => {
-        await reset(buildUsers(205));
+        await resetAccounts(buildUsers(205));
         const expectedMembers = await listMirroredMembers();
         injectFault();
 
@@ -174,7 +174,7 @@ for (const [name, expectedMessage, injectFault] of LISTING_FAULTS) {
 }
 
 test('an empty second listing confirms no absence', async () => {
-    await reset(buildUsers(2));
+    await resetAccounts(buildUsers(2));
     const listings = [(await testServer.accountDirectory.listAccounts()).slice(1), []];
     const accountDirectory = { listAccounts: async () => listings.shift() };
 
@@ -183,7 +183,7 @@ test('an empty second listing confirms no absence', async () => {
 
 test('an older listing does not overwrite the result of a newer one', async () => {
     const users = buildUsers(2);
-    await reset(users);
+    await resetAccounts(users);
     const listings = [await testServer.accountDirectory.listAccounts()];
     async function listAccounts() {
         users[0].isActive = false;
@@ -200,7 +200,7 @@ test('an older listing does not overwrite the result of a newer one', async () =
 });
 
 test('2,000 accounts are mirrored across 10 pages, and a sync of them unchanged writes no member row', async () => {
-    await reset(
+    await resetAccounts(
         buildUsers(2_000).map((user) => ({ ...user, emailAddress: 'a@example.com', phoneNumber: '07911 123456' })),
     );
     const expectedMembers = await listMirroredMembers();

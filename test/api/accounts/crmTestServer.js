@@ -20,7 +20,7 @@ export async function createCrmTestServer() {
         crm,
 
         /** Detaches the existing members, clears the throttle, gives the CRM `users` and by default mirrors them. */
-        async reset(users, { isSynced = true } = {}) {
+        async resetAccounts(users, { isSynced = true } = {}) {
             Object.assign(crm, { users, userReadLevel: 'all', intercept: null, failureTimes: [] });
             await testServer.pool.query(`
                 DELETE FROM sign_in_attempts;
@@ -35,7 +35,7 @@ export async function createCrmTestServer() {
         /** Signs in as the CRM `user`. `address` is the client's, and other options replace body fields. */
         signIn(user, { address = '192.0.2.1', ...fields } = {}) {
             const body = { username: user.userName, password: user.password, ...fields };
-            return testServer.request(null, 'POST', '/auth/sign-in', { body, headers: { 'x-forwarded-for': address } });
+            return testServer.callApi(null, 'POST', '/auth/sign-in', { body, headers: { 'x-forwarded-for': address } });
         },
 
         async listMirroredMembers() {

@@ -13,21 +13,21 @@ const testServer = await createTestServer({
     now: '2030-01-01T00:00:00Z',
     smsSender: null,
 });
-const { pool, clock, request } = testServer;
+const { pool, clock, callApi } = testServer;
 after(testServer.close);
 
 async function signIn() {
-    return (await request(null, 'POST', '/auth/sign-in', { body: CREDENTIALS })).body;
+    return (await callApi(null, 'POST', '/auth/sign-in', { body: CREDENTIALS })).body;
 }
 
 async function getProfileStatus(session) {
-    return (await request(session, 'GET', '/me')).status;
+    return (await callApi(session, 'GET', '/me')).status;
 }
 
 test('GET /me returns the member, the configured organisation and the configured channels', async () => {
     const session = await signIn();
 
-    assert.deepEqual((await request(session, 'GET', '/me')).body, {
+    assert.deepEqual((await callApi(session, 'GET', '/me')).body, {
         member: session.member,
         organisation: {
             id: testServer.organisation.id,
@@ -50,7 +50,7 @@ test("GET /members lists only the caller's organisation, inactive members includ
     });
     const inactiveMember = await insertMember(testServer, { org_id, username: 'ben', active: false });
 
-    assert.deepEqual((await request(caller, 'GET', '/members')).body.items, [
+    assert.deepEqual((await callApi(caller, 'GET', '/members')).body.items, [
         { id: inactiveMember.id, username: 'ben', display_name: 'ben', is_admin: false, active: false },
         { id: caller.id, username: 'zoe', display_name: 'Zoe', is_admin: false, active: true },
     ]);
@@ -59,10 +59,10 @@ test("GET /members lists only the caller's organisation, inactive members includ
 test("sign-out ends only its own session and removes only that session's device", async () => {
     const sessions = { phone: await signIn(), tablet: await signIn() };
     for (const [pushToken, session] of Object.entries(sessions)) {
-        await request(session, 'PUT', '/devices', { body: { push_token: pushToken, platform: 'android' } });
+        await callApi(session, 'PUT', '/devices', { body: { push_token: pushToken, platform: 'android' } });
     }
 
-    assert.equal((await request(sessions.phone, 'POST', '/auth/sign-out')).status, 204);
+    assert.equal((await callApi(sessions.phone, 'POST', '/auth/sign-out')).status, 204);
 
     assert.equal(await getProfileStatus(sessions.phone), 401);
     assert.equal(await getProfileStatus(sessions.tablet), 200);
@@ -72,14 +72,14 @@ test("sign-out ends only its own session and removes only that session's device"
 test('a token expires after 30 days without use, and is then pruned', async () => {
     const [usedSession, idleSession] = [await signIn(), await signIn()];
 
-    clock.advance(30 * millisecondsInDay - 1);
+    clock.advanceTime(30 * millisecondsInDay - 1);
     assert.equal(await getProfileStatus(usedSession), 200);
-    clock.advance(1);
+    clock.advanceTime(1);
     assert.equal(await getProfileStatus(idleSession), 401);
 
     await pruneSessionsAndAttempts(testServer);
     assert.equal((await pool.query('SELECT FROM sessions WHERE member_id = $1', [usedSession.member.id])).rowCount, 1);
-    clock.advance(29 * millisecondsInDay);
+    clock.advanceTime(29 * millisecondsInDay);
     assert.equal(await getProfileStatus(usedSession), 200);
 });
 
@@ -88,7 +88,7 @@ test('requests in quick succession write no session row', async () => {
     const listRowVersions = async () => (await pool.query('SELECT xmin FROM sessions ORDER BY id')).rows;
     const expectedVersions = await listRowVersions();
 
-    clock.advance(60_000);
+    clock.advanceTime(60_000);
     assert.equal(await getProfileStatus(session), 200);
 
     assert.deepEqual(await listRowVersions(), expectedVersions);
@@ -107,7 +107,7 @@ test('only a well-formed Authorization header with the token of an active member
     ];
 
     for (const [authorization, expectedStatus] of cases) {
-        assert.equal((await request(null, 'GET', '/me', { headers: { authorization } })).status, expectedStatus);
+        assert.equal((await callApi(null, 'GET', '/me', { headers: { authorization } })).status, expectedStatus);
     }
 
     await pool.query('UPDATE members SET active = true WHERE id = $1', [inactiveMember.id]);

@@ -8,7 +8,7 @@ import { insertMember } from '../../support/memberFixtures.js';
 import { createCrmTestServer } from './crmTestServer.js';
 
 const testServer = await createCrmTestServer();
-const { crm, pool, organisation, request, reset, signIn } = testServer;
+const { crm, pool, organisation, callApi, resetAccounts, signIn } = testServer;
 after(testServer.close);
 
 test('sign-in returns a working token and the member, and stores only the hash of the token', async () => {
@@ -18,7 +18,7 @@ test('sign-in returns a working token and the member, and stores only the hash o
         emailAddress: 'ana@example.com',
         phoneNumber: '07911 123456',
     });
-    await reset([user]);
+    await resetAccounts([user]);
 
     const { status, body } = await signIn(user);
 
@@ -34,14 +34,14 @@ test('sign-in returns a working token and the member, and stores only the hash o
         active: true,
     });
     assert.match(body.token, /^[\w-]{43}$/);
-    assert.deepEqual((await request(body, 'GET', '/me')).body.member, body.member);
+    assert.deepEqual((await callApi(body, 'GET', '/me')).body.member, body.member);
     const { rows } = await pool.query('SELECT token_hash FROM sessions');
     assert.deepEqual(rows, [{ token_hash: createHash('sha256').update(body.token).digest() }]);
 });
 
 test('a username ignores case and surrounding spaces, and a password is sent as typed', async () => {
     const user = buildCrmUser('zoë', { password: ' pä:ss 🔑 ' });
-    await reset([user]);
+    await resetAccounts([user]);
 
     assert.equal((await signIn(user, { username: '  ZOË ' })).status, 200);
     assert.equal((await signIn(user, { password: user.password.trim() })).status, 401);
@@ -49,7 +49,7 @@ test('a username ignores case and surrounding spaces, and a password is sent as 
 
 test('the CRM checks the password at each sign-in', async () => {
     const user = buildCrmUser('ana', { password: 'first' });
-    await reset([user]);
+    await resetAccounts([user]);
     assert.equal((await signIn(user)).status, 200);
 
     user.password = 'second';
@@ -60,7 +60,7 @@ test('the CRM checks the password at each sign-in', async () => {
 
 test('a wrong password and an unknown, disabled or portal account get the same answer', async () => {
     const [user, disabledUser, portalUser] = ['ana', 'ben', 'cleo'].map((name) => buildCrmUser(name));
-    await reset([user, disabledUser, portalUser]);
+    await resetAccounts([user, disabledUser, portalUser]);
     disabledUser.isActive = false;
     portalUser.type = 'portal';
 
@@ -75,10 +75,10 @@ test('a wrong password and an unknown, disabled or portal account get the same a
 
 test('an unknown or imported username reaches the CRM only until a sync has succeeded', async () => {
     const user = buildCrmUser('ana');
-    await reset([user], { isSynced: false });
+    await resetAccounts([user], { isSynced: false });
     assert.equal((await signIn(user)).status, 200);
 
-    await reset([user]);
+    await resetAccounts([user]);
     await insertMember(testServer, { username: 'imported' });
 
     assert.equal((await signIn(buildCrmUser('unknown'))).status, 401);
@@ -88,7 +88,7 @@ test('an unknown or imported username reaches the CRM only until a sync has succ
 
 test('a username that EspoCRM cannot process is rejected without asking it', async () => {
     const user = buildCrmUser('ana', { password: 'first:second' });
-    await reset([user], { isSynced: false });
+    await resetAccounts([user], { isSynced: false });
 
     assert.equal((await signIn(user, { username: 'a'.repeat(51) })).status, 401);
     assert.equal((await signIn(user, { username: 'ana:first', password: 'second' })).status, 401);
@@ -97,7 +97,7 @@ test('a username that EspoCRM cannot process is rejected without asking it', asy
 
 test("sign-in trusts the CRM's id when another account has taken a username since the last sync", async () => {
     const oldUser = buildCrmUser('ana', { type: 'admin' });
-    await reset([oldUser]);
+    await resetAccounts([oldUser]);
     const { body: oldSession } = await signIn(oldUser);
     crm.users = [buildCrmUser('ana')];
 
@@ -105,22 +105,22 @@ test("sign-in trusts the CRM's id when another account has taken a username sinc
 
     assert.notEqual(newSession.member.id, oldSession.member.id);
     assert.equal(newSession.member.is_admin, false);
-    assert.equal((await request(oldSession, 'GET', '/me')).status, 401);
+    assert.equal((await callApi(oldSession, 'GET', '/me')).status, 401);
 });
 
 test('a sign-in with a username swapped since the last sync leaves the other member signed in', async () => {
     const users = [buildCrmUser('ana'), buildCrmUser('ben')];
-    await reset(users);
+    await resetAccounts(users);
     const sessions = [(await signIn(users[0])).body, (await signIn(users[1])).body];
     [users[0].userName, users[1].userName] = ['ben', 'ana'];
 
     assert.equal((await signIn(users[0])).body.member.id, sessions[0].member.id);
-    assert.equal((await request(sessions[1], 'GET', '/me')).status, 200);
+    assert.equal((await callApi(sessions[1], 'GET', '/me')).status, 200);
 });
 
 test('a sign-in that the CRM accepted just before a deactivation does not reactivate the member', async () => {
     const user = buildCrmUser('ana');
-    await reset([user, buildCrmUser('ben')]);
+    await resetAccounts([user, buildCrmUser('ben')]);
     crm.intercept = async (crmRequest, reply) => {
         crm.intercept = null;
         crm.users.shift();
@@ -134,7 +134,7 @@ test('a sign-in that the CRM accepted just before a deactivation does not reacti
 
 test('a two-factor account gets a token only with its password and its code', async () => {
     const user = buildCrmUser('ana', { secondFactorCode: '123456' });
-    await reset([user]);
+    await resetAccounts([user]);
     const cases = [
         [{}, 'second_factor_required'],
         [{ second_factor_code: null }, 'second_factor_required'],
@@ -155,7 +155,7 @@ test('a two-factor account gets a token only with its password and its code', as
 
 test('bad input names its field and does not reach the CRM', async () => {
     const user = buildCrmUser('ana');
-    await reset([user]);
+    await resetAccounts([user]);
     const cases = [
         [
             { username: ' ', password: '' },
@@ -198,7 +198,7 @@ const CRM_FAULTS = {
 for (const [name, intercept] of Object.entries(CRM_FAULTS)) {
     test(`${name} at the CRM gives 503, uses no quota and leaves signed-in members working`, async () => {
         const user = buildCrmUser('ana');
-        await reset([user]);
+        await resetAccounts([user]);
         const { body: session } = await signIn(user);
         crm.intercept = intercept;
 
@@ -207,7 +207,7 @@ for (const [name, intercept] of Object.entries(CRM_FAULTS)) {
             assert.deepEqual([status, body.code], [503, 'directory_unavailable']);
         }
 
-        assert.equal((await request(session, 'GET', '/members')).status, 200);
+        assert.equal((await callApi(session, 'GET', '/members')).status, 200);
         crm.intercept = null;
         assert.equal((await signIn(user)).status, 200);
     });
@@ -215,7 +215,7 @@ for (const [name, intercept] of Object.entries(CRM_FAULTS)) {
 
 test('a password never follows a redirect', async (context) => {
     const user = buildCrmUser('ana');
-    await reset([user]);
+    await resetAccounts([user]);
     const redirectTarget = await startLoopbackCrm({ users: [user] });
     context.after(redirectTarget.close);
 
@@ -227,7 +227,7 @@ test('a password never follows a redirect', async (context) => {
 });
 
 test("CRM_URL can be copied from the browser's address bar", async () => {
-    await reset([buildCrmUser('ana')]);
+    await resetAccounts([buildCrmUser('ana')]);
 
     for (const suffix of ['', '/', '/#', '/?l=en_GB#Admin/users']) {
         const accounts = await createEspoCrmDirectory({ ...crm, url: `${crm.url}${suffix}` }).listAccounts();

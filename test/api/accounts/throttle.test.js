@@ -10,11 +10,11 @@ import { waitUntil } from '../../support/waitUntil.js';
 import { createCrmTestServer } from './crmTestServer.js';
 
 const testServer = await createCrmTestServer();
-const { crm, clock, config, request, signIn } = testServer;
+const { crm, clock, config, callApi, signIn } = testServer;
 const users = Array.from({ length: 50 }, (_, index) => buildCrmUser(`user${index}`));
 const WRONG_PASSWORD = { password: 'wrong' };
 
-beforeEach(() => testServer.reset(users));
+beforeEach(() => testServer.resetAccounts(users));
 after(testServer.close);
 
 function buildAddress(index) {
@@ -52,12 +52,12 @@ test('a username gets 5 failures a minute, also from simultaneous requests and m
     assert.deepEqual(counts, { 401: 5, 429: 15 });
     assert.equal(crm.requests.length, 5);
 
-    clock.advance(45_000);
+    clock.advanceTime(45_000);
     const { status, body, headers } = await signIn(users[0]);
     assert.deepEqual([status, body.code, headers['retry-after']], [429, 'rate_limited', '15']);
     assert.equal((await signIn(users[1])).status, 200);
 
-    clock.advance(15_000);
+    clock.advanceTime(15_000);
     assert.equal((await signIn(users[0])).status, 200);
 });
 
@@ -73,7 +73,7 @@ test('an address or an IPv6 /64 gets 5 failures a minute, unknown usernames incl
 
 test('Retry-After is that of the exhausted limit that is released last', async () => {
     await countStatuses(5, (index) => signIn(users[0], { ...WRONG_PASSWORD, address: buildAddress(index) }));
-    clock.advance(40_000);
+    clock.advanceTime(40_000);
     await countStatuses(5, (index) => signIn(buildCrmUser(`unknown${index}`)));
 
     assert.equal((await signIn(users[0])).headers['retry-after'], '60');
@@ -103,15 +103,15 @@ test('two instances pass the CRM at most 10 failures in any 61 s, so it never lo
     const { body: session } = await signIn(users[49]);
 
     assert.deepEqual(await countStatuses(4, sendWrongPassword), { 401: 4 });
-    clock.advance(30_000);
+    clock.advanceTime(30_000);
     assert.deepEqual(await countStatuses(30, sendWrongPassword), { 401: 6, 429: 24 });
-    clock.advance(30_999);
+    clock.advanceTime(30_999);
     assert.deepEqual(await countStatuses(30, sendWrongPassword), { 429: 30 });
-    clock.advance(1);
+    clock.advanceTime(1);
     assert.deepEqual(await countStatuses(30, sendWrongPassword), { 401: 4, 429: 26 });
 
     assert.equal((await signIn(buildCrmUser('unknown'))).status, 429);
-    assert.equal((await request(session, 'GET', '/me')).status, 200);
+    assert.equal((await callApi(session, 'GET', '/me')).status, 200);
     assert.equal((await syncAccounts(testServer)).accountCount, 50);
 
     // One failure that bypasses the throttle proves that the loopback CRM does lock out.
@@ -146,11 +146,11 @@ test('the quota of a crashed instance is released, and expired attempts are prun
     for (let index = 0; index < 5; index += 1) {
         await reserveAttempt(testServer, { username: 'user0', clientAddress: buildAddress(index) });
     }
-    clock.advance(16_000);
+    clock.advanceTime(16_000);
     assert.equal((await signIn(users[0])).status, 200);
 
     await signIn(users[1], WRONG_PASSWORD);
-    clock.advance(45_000);
+    clock.advanceTime(45_000);
     await pruneSessionsAndAttempts(testServer);
 
     const { rows } = await testServer.pool.query('SELECT status FROM sign_in_attempts');
@@ -167,6 +167,6 @@ test('a CRM that never answers gives every sign-in 503, and is passed at most 10
     assert.equal(crm.requests.length, 10);
 
     crm.intercept = null;
-    clock.advance(61_000);
+    clock.advanceTime(61_000);
     assert.equal((await signIn(users[0])).status, 200);
 });

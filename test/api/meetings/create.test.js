@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { assertWritesNothing } from '../../support/databaseFingerprint.js';
-import { buildMeetingBody, buildTimeRange, insertMeeting } from '../../support/meetingFixtures.js';
+import { buildMeetingBody, buildTimeRange, createMeeting } from '../../support/meetingFixtures.js';
 import { insertMember, insertMembers, insertOrganisation } from '../../support/memberFixtures.js';
 import { assertError, assertFieldErrors } from '../../support/responseAssertions.js';
 import { createMeetingTestServer } from './meetingTestServer.js';
@@ -11,7 +11,7 @@ const testServer = await createMeetingTestServer();
 const [organiser, attendee] = await insertMembers(testServer, 2);
 
 function sendCreate(fields, headers, member = organiser) {
-    return testServer.request(member, 'POST', '/meetings', { body: buildMeetingBody(fields), headers });
+    return testServer.callApi(member, 'POST', '/meetings', { body: buildMeetingBody(fields), headers });
 }
 
 async function countRows() {
@@ -22,7 +22,7 @@ async function countRows() {
 
 test('POST /meetings normalises its input, and GET returns the same meeting', async () => {
     const id = randomUUID();
-    const meeting = await insertMeeting(testServer, organiser, {
+    const meeting = await createMeeting(testServer, organiser, {
         id: id.toUpperCase(),
         title: '  Planning ',
         start_at: '2030-03-04T15:45:00+05:45',
@@ -44,12 +44,12 @@ test('POST /meetings normalises its input, and GET returns the same meeting', as
         attendees: [{ member_id: attendee.id, response: 'pending' }],
         updated_at: '2030-03-04T00:00:00.000Z',
     });
-    assert.deepEqual((await testServer.request(attendee, 'GET', `/meetings/${id}`)).body, meeting);
+    assert.deepEqual((await testServer.callApi(attendee, 'GET', `/meetings/${id}`)).body, meeting);
 });
 
 test('a meeting without attendees is a personal appointment', async () => {
     for (const attendeeIds of [undefined, null, [], [organiser.id]]) {
-        const meeting = await insertMeeting(testServer, organiser, { attendee_ids: attendeeIds });
+        const meeting = await createMeeting(testServer, organiser, { attendee_ids: attendeeIds });
         assert.deepEqual(meeting.attendees, []);
     }
 });
@@ -64,8 +64,8 @@ test('values at each limit are stored unchanged', async () => {
         { title: "'); DROP TABLE meetings; --", location: '{"a": NULL}\\ 100%_' },
     ];
     for (const fields of validFields) {
-        const { id } = await insertMeeting(testServer, organiser, fields);
-        const { body } = await testServer.request(organiser, 'GET', `/meetings/${id}`);
+        const { id } = await createMeeting(testServer, organiser, fields);
+        const { body } = await testServer.callApi(organiser, 'GET', `/meetings/${id}`);
         assert.deepEqual(body, { ...body, ...fields });
     }
 });
@@ -106,18 +106,18 @@ test('a meeting takes 500 attendees besides its organiser, and no more', async (
         [organiser.org_id],
     );
     const memberIds = rows.map((row) => row.id);
-    const meeting = await insertMeeting(testServer, organiser, { attendee_ids: [organiser.id, ...memberIds.slice(1)] });
+    const meeting = await createMeeting(testServer, organiser, { attendee_ids: [organiser.id, ...memberIds.slice(1)] });
     assert.equal(meeting.attendees.length, 500);
     const response = await sendCreate({ attendee_ids: memberIds });
     assertFieldErrors(response, { attendee_ids: 'too_many' });
 });
 
 test('a taken id is a 409 that neither reveals nor changes the meeting', async () => {
-    const meeting = await insertMeeting(testServer, organiser, { title: 'Confidential' });
+    const meeting = await createMeeting(testServer, organiser, { title: 'Confidential' });
     const response = await sendCreate({ id: meeting.id, attendee_ids: [organiser.id] }, {}, attendee);
     assertError(response, 409, 'already_exists');
     assert.doesNotMatch(JSON.stringify(response.body), /Confidential/);
-    assert.deepEqual((await testServer.request(organiser, 'GET', `/meetings/${meeting.id}`)).body, meeting);
+    assert.deepEqual((await testServer.callApi(organiser, 'GET', `/meetings/${meeting.id}`)).body, meeting);
 });
 
 test('simultaneous creates with one Idempotency-Key make one meeting and one invite', async () => {

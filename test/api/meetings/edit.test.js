@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { assertWritesNothing } from '../../support/databaseFingerprint.js';
-import { buildTimeRange, insertMeeting, sendMeetingPatch, sendMeetingResponse } from '../../support/meetingFixtures.js';
+import { buildTimeRange, createMeeting, sendMeetingPatch, sendMeetingResponse } from '../../support/meetingFixtures.js';
 import { deactivateMember, insertMember, insertMembers, insertOrganisation } from '../../support/memberFixtures.js';
 import { assertError, assertFieldErrors } from '../../support/responseAssertions.js';
 import { createMeetingTestServer } from './meetingTestServer.js';
@@ -24,7 +24,7 @@ function sendPatch(meeting, fields) {
 }
 
 async function reloadMeeting({ id }) {
-    return (await testServer.request(organiser, 'GET', `/meetings/${id}`)).body;
+    return (await testServer.callApi(organiser, 'GET', `/meetings/${id}`)).body;
 }
 
 /** Returns the edited meeting, after checking that the stored meeting equals the response. */
@@ -34,8 +34,8 @@ async function editMeeting(meeting, fields) {
     return body;
 }
 
-async function insertAcceptedMeeting() {
-    const meeting = await insertMeeting(testServer, organiser, { location: 'Room 4', attendee_ids: [attendee.id] });
+async function createAcceptedMeeting() {
+    const meeting = await createMeeting(testServer, organiser, { location: 'Room 4', attendee_ids: [attendee.id] });
     return (await sendMeetingResponse(testServer, attendee, meeting, 'accepted')).body;
 }
 
@@ -48,12 +48,12 @@ test('permission matrix: read, edit, respond and delete by role', async () => {
     const membersByRole = { organiser, attendee, attendingAdmin, colleague, admin, foreignAdmin, signedOut: null };
     const statusesByRole = {};
     for (const [role, member] of Object.entries(membersByRole)) {
-        const meeting = await insertMeeting(testServer, organiser, { attendee_ids: [attendee.id, attendingAdmin.id] });
+        const meeting = await createMeeting(testServer, organiser, { attendee_ids: [attendee.id, attendingAdmin.id] });
         const responses = [
-            await testServer.request(member, 'GET', `/meetings/${meeting.id}`),
+            await testServer.callApi(member, 'GET', `/meetings/${meeting.id}`),
             await sendMeetingPatch(testServer, member, meeting, { title: 'Renamed' }),
             await sendMeetingResponse(testServer, member, meeting, 'declined'),
-            await testServer.request(member, 'DELETE', `/meetings/${meeting.id}`),
+            await testServer.callApi(member, 'DELETE', `/meetings/${meeting.id}`),
         ];
         statusesByRole[role] = responses.map((response) => response.status);
     }
@@ -72,7 +72,7 @@ test('every pair of states', async () => {
     const results = { scheduled: [], held: [], cancelled: [] };
     for (const fromState of Object.keys(results)) {
         for (const state of ['scheduled', 'held', 'postponed', 'cancelled']) {
-            const meeting = await editMeeting(await insertMeeting(testServer, organiser), { state: fromState });
+            const meeting = await editMeeting(await createMeeting(testServer, organiser), { state: fromState });
             const { body } = await sendPatch(meeting, { state, ...(state === 'postponed' && buildTimeRange(14)) });
             results[fromState].push(body.state ?? body.code);
         }
@@ -85,7 +85,7 @@ test('every pair of states', async () => {
 });
 
 test('postponing needs both times and a changed start', async () => {
-    const meeting = await insertAcceptedMeeting();
+    const meeting = await createAcceptedMeeting();
     const cases = [
         [{}, { start_at: 'new_times_required', end_at: 'new_times_required' }],
         [{ start_at: '2030-03-04T10:30:00Z' }, { end_at: 'new_times_required' }],
@@ -102,7 +102,7 @@ test('postponing needs both times and a changed start', async () => {
 
 test('a changed start sets previous_start_at and resets the responses; a changed end does neither', async () => {
     for (const state of ['postponed', undefined]) {
-        const extended = await editMeeting(await insertAcceptedMeeting(), buildTimeRange(10, 12));
+        const extended = await editMeeting(await createAcceptedMeeting(), buildTimeRange(10, 12));
         assert.deepEqual([extended.previous_start_at, extended.attendees[0].response], [null, 'accepted']);
         const moved = await editMeeting(extended, { state, ...buildTimeRange(14) });
         assert.deepEqual(
@@ -113,7 +113,7 @@ test('a changed start sets previous_start_at and resets the responses; a changed
 });
 
 test('a patch of one time is judged against the other', async () => {
-    const meeting = await insertMeeting(testServer, organiser);
+    const meeting = await createMeeting(testServer, organiser);
     const cases = [
         [{ start_at: '2030-03-04T11:00:00Z' }, { end_at: 'end_not_after_start' }],
         [{ end_at: '2030-03-05T10:00:01Z' }, { end_at: 'duration_too_long' }],
@@ -129,7 +129,7 @@ test('a patch of one time is judged against the other', async () => {
 });
 
 test('a changed location sets previous_location, which other edits keep', async () => {
-    let meeting = await insertAcceptedMeeting();
+    let meeting = await createAcceptedMeeting();
     const steps = [
         [{ location: 'Room 7' }, ['Room 7', 'Room 4']],
         [{ location: ' Room 7 ', title: 'Renamed' }, ['Room 7', 'Room 4']],
@@ -147,7 +147,7 @@ test('a changed location sets previous_location, which other edits keep', async 
 
 test('an attendee must be active only when added, and loses access when removed', async () => {
     const formerMember = await insertMember(testServer);
-    let meeting = await editMeeting(await insertAcceptedMeeting(), { attendee_ids: [attendee.id, formerMember.id] });
+    let meeting = await editMeeting(await createAcceptedMeeting(), { attendee_ids: [attendee.id, formerMember.id] });
     await deactivateMember(testServer, formerMember);
     meeting = await editMeeting(meeting, { attendee_ids: [attendee.id, formerMember.id, colleague.id] });
     assert.deepEqual(getResponsesByMemberId(meeting), {
@@ -157,20 +157,20 @@ test('an attendee must be active only when added, and loses access when removed'
     });
 
     meeting = await editMeeting(meeting, { attendee_ids: null });
-    assert.equal((await testServer.request(attendee, 'GET', `/meetings/${meeting.id}`)).status, 404);
+    assert.equal((await testServer.callApi(attendee, 'GET', `/meetings/${meeting.id}`)).status, 404);
     const response = await sendPatch(meeting, { title: 'Renamed', attendee_ids: [attendee.id, formerMember.id] });
     assertFieldErrors(response, { attendee_ids: 'member_unavailable' });
     assert.deepEqual(await reloadMeeting(meeting), meeting);
 });
 
 test('a patch that changes nothing writes nothing', async () => {
-    const meeting = await insertAcceptedMeeting();
+    const meeting = await createAcceptedMeeting();
     const fields = { title: ' Planning ', notes: '', attendee_ids: [organiser.id, attendee.id], ...buildTimeRange(10) };
     assert.deepEqual(await assertWritesNothing(testServer.pool, () => editMeeting(meeting, fields)), meeting);
 });
 
 test('of simultaneous edits one succeeds, and the others get it as current_item', async () => {
-    const meeting = await insertMeeting(testServer, organiser);
+    const meeting = await createMeeting(testServer, organiser);
     const responses = await Promise.all(
         ['A', 'B', 'C'].map((title) => sendPatch(meeting, { title, attendee_ids: [attendee.id] })),
     );
@@ -182,7 +182,7 @@ test('of simultaneous edits one succeeds, and the others get it as current_item'
 
 for (const state of ['held', 'cancelled']) {
     test(`a ${state} meeting takes only new notes and deletion`, async () => {
-        const meeting = await editMeeting(await insertAcceptedMeeting(), { state });
+        const meeting = await editMeeting(await createAcceptedMeeting(), { state });
         const refusedResponses = [
             await sendPatch(meeting, { title: 'Renamed', notes: 'Minutes' }),
             await sendPatch(meeting, { location: null }),
@@ -192,12 +192,12 @@ for (const state of ['held', 'cancelled']) {
         ];
         assert.deepEqual(refusedResponses.map(summariseResponse), Array(5).fill([400, 'invalid_transition']));
         assert.equal((await editMeeting(meeting, { title: 'Planning', state, notes: 'Minutes' })).notes, 'Minutes');
-        assert.equal((await testServer.request(organiser, 'DELETE', `/meetings/${meeting.id}`)).status, 204);
+        assert.equal((await testServer.callApi(organiser, 'DELETE', `/meetings/${meeting.id}`)).status, 204);
     });
 }
 
 test('simultaneous responses are both kept, and leave updated_at unchanged', async () => {
-    const meeting = await insertMeeting(testServer, organiser, { attendee_ids: [attendee.id, colleague.id] });
+    const meeting = await createMeeting(testServer, organiser, { attendee_ids: [attendee.id, colleague.id] });
     await Promise.all([
         sendMeetingResponse(testServer, attendee, meeting, 'accepted', { start_at: '2030-03-04T12:00:00+02:00' }),
         sendMeetingResponse(testServer, colleague, meeting, 'declined'),
@@ -210,7 +210,7 @@ test('simultaneous responses are both kept, and leave updated_at unchanged', asy
 });
 
 test('a response to the old start never counts for the new one', async () => {
-    const meeting = await insertMeeting(testServer, organiser, { attendee_ids: [attendee.id] });
+    const meeting = await createMeeting(testServer, organiser, { attendee_ids: [attendee.id] });
     const sendAcceptance = () =>
         sendMeetingResponse(testServer, attendee, meeting, 'accepted', { start_at: meeting.start_at });
     await Promise.all([sendPatch(meeting, buildTimeRange(14)), sendAcceptance()]);
@@ -221,14 +221,14 @@ test('a response to the old start never counts for the new one', async () => {
 });
 
 test('a deleted meeting keeps its row and is a 404, except to a repeat with the same Idempotency-Key', async () => {
-    const meeting = await insertAcceptedMeeting();
+    const meeting = await createAcceptedMeeting();
     const url = `/meetings/${meeting.id}`;
     const headers = { 'idempotency-key': randomUUID() };
     const responses = [
-        await testServer.request(organiser, 'DELETE', url, { headers }),
-        await testServer.request(organiser, 'DELETE', url, { headers }),
-        await testServer.request(organiser, 'DELETE', url),
-        await testServer.request(organiser, 'GET', url),
+        await testServer.callApi(organiser, 'DELETE', url, { headers }),
+        await testServer.callApi(organiser, 'DELETE', url, { headers }),
+        await testServer.callApi(organiser, 'DELETE', url),
+        await testServer.callApi(organiser, 'GET', url),
         await sendPatch(meeting, { notes: 'Minutes' }),
         await sendMeetingResponse(testServer, attendee, meeting, 'declined'),
     ];

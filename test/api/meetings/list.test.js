@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { canOpenMeeting } from '@crewdue/domain/meetings/permissions';
 import { compareMeetings, matchesMeetingFilter } from '@crewdue/domain/meetings/rules';
 import fc from 'fast-check';
-import { buildTimeRange, insertMeeting, sendMeetingPatch, sendMeetingResponse } from '../../support/meetingFixtures.js';
+import { buildTimeRange, createMeeting, sendMeetingPatch, sendMeetingResponse } from '../../support/meetingFixtures.js';
 import { insertMembers } from '../../support/memberFixtures.js';
 import { listAllPages } from '../../support/paging.js';
 import { assertFieldErrors } from '../../support/responseAssertions.js';
@@ -27,7 +27,7 @@ test('the overlap range is half-open, and either bound may be absent', async () 
         after: [48, 49],
     };
     for (const [title, hours] of Object.entries(hoursByTitle).reverse()) {
-        await insertMeeting(testServer, organiser, { title, ...buildTimeRange(...hours) });
+        await createMeeting(testServer, organiser, { title, ...buildTimeRange(...hours) });
     }
     const from = { overlap_from: '2030-03-05T01:00:00+01:00' };
     const to = { overlap_to: '2030-03-06T00:00:00Z' };
@@ -42,12 +42,12 @@ test('cancelled and declined meetings stay listed, deleted ones do not, and an a
     const [organiser, attendee, admin] = await insertMembers(testServer, 3, { is_admin: true });
     const [cancelled, declined, deleted] = await Promise.all(
         ['cancelled', 'declined', 'deleted'].map((title, index) =>
-            insertMeeting(testServer, organiser, { title, attendee_ids: [attendee.id], ...buildTimeRange(index) }),
+            createMeeting(testServer, organiser, { title, attendee_ids: [attendee.id], ...buildTimeRange(index) }),
         ),
     );
     await sendMeetingPatch(testServer, organiser, cancelled, { state: 'cancelled' });
     await sendMeetingResponse(testServer, attendee, declined, 'declined');
-    await testServer.request(organiser, 'DELETE', `/meetings/${deleted.id}`);
+    await testServer.callApi(organiser, 'DELETE', `/meetings/${deleted.id}`);
     assert.deepEqual(await listTitles(organiser), ['cancelled', 'declined']);
     assert.deepEqual(await listTitles(attendee), ['cancelled', 'declined']);
     assert.deepEqual(await listTitles(admin), []);
@@ -56,7 +56,7 @@ test('cancelled and declined meetings stay listed, deleted ones do not, and an a
 test('a postponed meeting moves to its new day for kept and added attendees', async () => {
     const members = await insertMembers(testServer, 3);
     const [organiser, keptAttendee] = members;
-    const meeting = await insertMeeting(testServer, organiser, { attendee_ids: [keptAttendee.id] });
+    const meeting = await createMeeting(testServer, organiser, { attendee_ids: [keptAttendee.id] });
     const patch = { state: 'postponed', attendee_ids: members.map(({ id }) => id), ...buildTimeRange(100) };
     await sendMeetingPatch(testServer, organiser, meeting, patch);
     for (const member of members) {
@@ -73,7 +73,7 @@ test('an invalid query is a 400', async () => {
     ];
     const [member] = await insertMembers(testServer, 1);
     for (const [query, expectedErrors] of cases) {
-        const response = await testServer.request(member, 'GET', '/meetings', { query });
+        const response = await testServer.callApi(member, 'GET', '/meetings', { query });
         assertFieldErrors(response, expectedErrors);
     }
 });
@@ -89,7 +89,7 @@ test("the pages of any range equal the domain's visibility, filter and order", a
         fc
             .sample(meetingArbitrary, { seed: SEED, numRuns: 30 })
             .map(([organiser, range, attendeeIds]) =>
-                insertMeeting(testServer, organiser, { ...range, attendee_ids: attendeeIds }),
+                createMeeting(testServer, organiser, { ...range, attendee_ids: attendeeIds }),
             ),
     );
     const property = fc.asyncProperty(

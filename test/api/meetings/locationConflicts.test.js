@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildTimeRange, insertMeeting, sendMeetingPatch } from '../../support/meetingFixtures.js';
+import { buildTimeRange, createMeeting, sendMeetingPatch } from '../../support/meetingFixtures.js';
 import { insertMember, insertMembers, insertOrganisation } from '../../support/memberFixtures.js';
 import { assertFieldErrors } from '../../support/responseAssertions.js';
 import { createMeetingTestServer } from './meetingTestServer.js';
@@ -10,7 +10,7 @@ const [organiser, attendee, colleague] = await insertMembers(testServer, 3);
 
 function sendConflictQuery(member, location, parameters) {
     const query = { location, ...buildTimeRange(10), ...parameters };
-    return testServer.request(member, 'GET', '/meeting-locations/conflicts', { query });
+    return testServer.callApi(member, 'GET', '/meeting-locations/conflicts', { query });
 }
 
 async function listConflicts(member, location, parameters) {
@@ -24,7 +24,7 @@ async function countConflicts(location, parameters) {
 test('a conflict is named only to a member who can open it, and hidden from other organisations', async () => {
     const admin = await insertMember(testServer, { is_admin: true });
     const foreignMember = await insertMember(testServer, { org_id: (await insertOrganisation(testServer)).id });
-    const meeting = await insertMeeting(testServer, organiser, { location: 'Room 1', attendee_ids: [attendee.id] });
+    const meeting = await createMeeting(testServer, organiser, { location: 'Room 1', attendee_ids: [attendee.id] });
     const named = { ...buildTimeRange(10), meeting_id: meeting.id, title: 'Planning' };
     const anonymous = { ...buildTimeRange(10), meeting_id: null, title: null };
     assert.deepEqual(await listConflicts(organiser, 'Room 1'), [named]);
@@ -35,7 +35,7 @@ test('a conflict is named only to a member who can open it, and hidden from othe
 });
 
 test('an overlap is a conflict, and a back-to-back meeting is not', async () => {
-    await insertMeeting(testServer, organiser, { location: 'Room 2', ...buildTimeRange(10, 34) });
+    await createMeeting(testServer, organiser, { location: 'Room 2', ...buildTimeRange(10, 34) });
     for (const hours of [
         [9, 10.25],
         [33.75, 35],
@@ -51,7 +51,7 @@ test('an overlap is a conflict, and a back-to-back meeting is not', async () => 
 test('a double booking is saved; only scheduled and held meetings other than the excluded one conflict', async () => {
     const meetings = {};
     for (const [index, title] of ['held', 'scheduled', 'cancelled', 'deleted', 'moved', 'excluded'].entries()) {
-        meetings[title] = await insertMeeting(testServer, organiser, {
+        meetings[title] = await createMeeting(testServer, organiser, {
             title,
             location: 'Room 3',
             ...buildTimeRange(10 - index, 11),
@@ -60,7 +60,7 @@ test('a double booking is saved; only scheduled and held meetings other than the
     await sendMeetingPatch(testServer, organiser, meetings.held, { state: 'held' });
     await sendMeetingPatch(testServer, organiser, meetings.cancelled, { state: 'cancelled' });
     await sendMeetingPatch(testServer, organiser, meetings.moved, { location: 'Room 30' });
-    await testServer.request(organiser, 'DELETE', `/meetings/${meetings.deleted.id}`);
+    await testServer.callApi(organiser, 'DELETE', `/meetings/${meetings.deleted.id}`);
     const conflicts = await listConflicts(organiser, 'Room 3', { exclude_meeting_id: meetings.excluded.id });
     assert.deepEqual(
         conflicts.map((conflict) => conflict.title),
@@ -70,7 +70,7 @@ test('a double booking is saved; only scheduled and held meetings other than the
 });
 
 test('a room conflicts in any spelling and beside a link, but not with a similar name', async () => {
-    await insertMeeting(testServer, organiser, { location: 'Room 4 / https://meet.example.com/a?pwd=x' });
+    await createMeeting(testServer, organiser, { location: 'Room 4 / https://meet.example.com/a?pwd=x' });
     for (const location of ['Room 4', ' ROOM  4', 'Ｒｏｏｍ ４', 'Room 4 (https://meet.example.com/b)']) {
         assert.equal(await countConflicts(location), 1, location);
     }
@@ -91,7 +91,7 @@ test('links, dial-ins and generic text never conflict', async () => {
         '-',
     ];
     for (const location of locations) {
-        await insertMeeting(testServer, organiser, { location });
+        await createMeeting(testServer, organiser, { location });
         assert.equal(await countConflicts(location), 0, location);
     }
 });

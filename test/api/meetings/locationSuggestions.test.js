@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildTimeRange, insertMeeting, sendMeetingPatch } from '../../support/meetingFixtures.js';
+import { buildTimeRange, createMeeting, sendMeetingPatch } from '../../support/meetingFixtures.js';
 import { insertMembers, insertOrganisation } from '../../support/memberFixtures.js';
 import { createMeetingTestServer } from './meetingTestServer.js';
 
@@ -12,28 +12,28 @@ async function insertIsolatedMembers(organisationFields) {
     return insertMembers(testServer, 4, { org_id: organisation.id, is_admin: true });
 }
 
-function insertMeetingPerOrganiser(organisers, location) {
-    return Promise.all(organisers.map((organiser) => insertMeeting(testServer, organiser, { location })));
+function createMeetingPerOrganiser(organisers, location) {
+    return Promise.all(organisers.map((organiser) => createMeeting(testServer, organiser, { location })));
 }
 
 /** Returns each suggestion as `[location, is_shared]`. */
 async function listSuggestions(member) {
-    const { body } = await testServer.request(member, 'GET', '/meeting-locations');
+    const { body } = await testServer.callApi(member, 'GET', '/meeting-locations');
     return body.items.map((item) => [item.location, item.is_shared]);
 }
 
 test('suggestions come from the meetings that the member can open', async () => {
     const [organiser, attendee, admin] = await insertIsolatedMembers();
     const location = 'Room 4 / https://meet.example.com/a?pwd=x';
-    const meeting = await insertMeeting(testServer, organiser, { location, attendee_ids: [attendee.id] });
-    await insertMeeting(testServer, organiser, { location: null });
+    const meeting = await createMeeting(testServer, organiser, { location, attendee_ids: [attendee.id] });
+    await createMeeting(testServer, organiser, { location: null });
     assert.deepEqual(await listSuggestions(organiser), [[location, false]]);
     assert.deepEqual(await listSuggestions(attendee), [[location, false]]);
     assert.deepEqual(await listSuggestions(admin), []);
 
     await sendMeetingPatch(testServer, organiser, meeting, { attendee_ids: [] });
     assert.deepEqual(await listSuggestions(attendee), []);
-    await testServer.request(organiser, 'DELETE', `/meetings/${meeting.id}`);
+    await testServer.callApi(organiser, 'DELETE', `/meetings/${meeting.id}`);
     assert.deepEqual(await listSuggestions(organiser), []);
 });
 
@@ -46,10 +46,10 @@ test('spellings that differ in case, spacing or Unicode form are one suggestion,
         'Café Müller',
         'café\u00a0 müller',
     ]) {
-        await insertMeeting(testServer, member, { location });
+        await createMeeting(testServer, member, { location });
     }
     assert.deepEqual(await listSuggestions(member), [['Café Müller', false]]);
-    await insertMeetingPerOrganiser(organisers, 'café müller');
+    await createMeetingPerOrganiser(organisers, 'café müller');
     assert.deepEqual(await listSuggestions(member), [['Café Müller', true]]);
 });
 
@@ -58,21 +58,21 @@ test("recent and frequent locations rank first, and colleagues' current rooms be
     const ageDaysByLocation = { 'Room 1': [300, 301, 302, 303], 'Room 2': [2, 3, 4], 'Room 3': [1], 'Room 4': [10] };
     for (const [location, ageDaysList] of Object.entries(ageDaysByLocation)) {
         for (const ageDays of ageDaysList) {
-            await insertMeeting(testServer, member, { location, ...buildTimeRange(-24 * ageDays) });
+            await createMeeting(testServer, member, { location, ...buildTimeRange(-24 * ageDays) });
         }
     }
-    await insertMeetingPerOrganiser(organisers, 'Room 5');
+    await createMeetingPerOrganiser(organisers, 'Room 5');
     const locations = (await listSuggestions(member)).map(([location]) => location);
     assert.deepEqual(locations, ['Room 2', 'Room 3', 'Room 4', 'Room 5', 'Room 1']);
 });
 
 test('a physical location is shared exactly while three organisers of the organisation use it', async () => {
     const [member, first, second, third] = await insertIsolatedMembers();
-    await insertMeetingPerOrganiser(await insertIsolatedMembers(), 'Room 4');
-    await insertMeetingPerOrganiser([first, first, first, second], 'Room 4');
+    await createMeetingPerOrganiser(await insertIsolatedMembers(), 'Room 4');
+    await createMeetingPerOrganiser([first, first, first, second], 'Room 4');
     assert.deepEqual(await listSuggestions(member), []);
 
-    const meeting = await insertMeeting(testServer, third, { location: 'room  4 / https://meet.example.com/a' });
+    const meeting = await createMeeting(testServer, third, { location: 'room  4 / https://meet.example.com/a' });
     assert.deepEqual(await listSuggestions(member), [['Room 4', true]]);
     assert.deepEqual(await listSuggestions(third), [
         ['room  4 / https://meet.example.com/a', false],
@@ -83,14 +83,14 @@ test('a physical location is shared exactly while three organisers of the organi
     assert.deepEqual(await listSuggestions(member), []);
     await sendMeetingPatch(testServer, third, moved, { location: 'Room 4' });
     assert.deepEqual(await listSuggestions(member), [['Room 4', true]]);
-    await testServer.request(third, 'DELETE', `/meetings/${meeting.id}`);
+    await testServer.callApi(third, 'DELETE', `/meetings/${meeting.id}`);
     assert.deepEqual(await listSuggestions(member), []);
 });
 
 test('simultaneous bookings and room swaps keep both rooms shared', async () => {
     const [member, ...organisers] = await insertIsolatedMembers();
     const rooms = ['Room 4', 'Room 7'];
-    const meetingsByRoom = await Promise.all(rooms.map((room) => insertMeetingPerOrganiser(organisers, room)));
+    const meetingsByRoom = await Promise.all(rooms.map((room) => createMeetingPerOrganiser(organisers, room)));
     const responses = await Promise.all(
         organisers.flatMap((organiser, index) =>
             meetingsByRoom.map((meetings, roomIndex) =>
@@ -123,8 +123,8 @@ for (const phoneRegion of [null, 'DE']) {
             'Microsoft Teams Meeting',
         ];
         for (const text of privateTexts) {
-            await insertMeetingPerOrganiser(organisers, text);
-            await insertMeetingPerOrganiser(organisers, `Room 4, ${text}`);
+            await createMeetingPerOrganiser(organisers, text);
+            await createMeetingPerOrganiser(organisers, `Room 4, ${text}`);
             assert.deepEqual(await listSuggestions(member), [['Room 4', true]], text);
         }
     });
@@ -132,9 +132,9 @@ for (const phoneRegion of [null, 'DE']) {
 
 test('there are at most 200 suggestions, and one-off links do not displace a shared room', async () => {
     const [member, ...organisers] = await insertIsolatedMembers();
-    await insertMeetingPerOrganiser(organisers, 'Room 4');
+    await createMeetingPerOrganiser(organisers, 'Room 4');
     for (let index = 0; index < 201; index += 1) {
-        await insertMeeting(testServer, member, { location: `https://meet.example.com/${index}` });
+        await createMeeting(testServer, member, { location: `https://meet.example.com/${index}` });
     }
     const suggestions = await listSuggestions(member);
     assert.equal(suggestions.length, 200);

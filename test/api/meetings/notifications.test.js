@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildTimeRange, insertMeeting, sendMeetingPatch, sendMeetingResponse } from '../../support/meetingFixtures.js';
+import { buildTimeRange, createMeeting, sendMeetingPatch, sendMeetingResponse } from '../../support/meetingFixtures.js';
 import { deactivateMember, insertMember } from '../../support/memberFixtures.js';
 import { savePreferences } from '../../support/notificationFixtures.js';
 import { createMeetingTestServer } from './meetingTestServer.js';
@@ -22,8 +22,8 @@ async function drainNotifications(meeting) {
     return rows.sort();
 }
 
-async function insertMeetingWithoutInvites(fields) {
-    const meeting = await insertMeeting(testServer, ana, {
+async function createMeetingWithoutInvites(fields) {
+    const meeting = await createMeeting(testServer, ana, {
         location: 'Room 4',
         attendee_ids: [ben.id, cleo.id],
         ...fields,
@@ -39,7 +39,7 @@ function buildExpectedNotices(body, title = 'Planning') {
 test("an invite names the organiser, the start in the recipient's timezone, and the location", async () => {
     const eve = await insertMember(testServer, { display_name: 'Eve' });
     await savePreferences(testServer, eve, { timezone: 'Asia/Kathmandu' });
-    const meeting = await insertMeeting(testServer, ana, {
+    const meeting = await createMeeting(testServer, ana, {
         location: 'Room 4 / https://meet.example.com/a?pwd=x',
         attendee_ids: [ana.id, ben.id, eve.id],
     });
@@ -82,14 +82,14 @@ const CHANGE_CASES = [
 
 for (const [patch, expectedBody, initialFields] of CHANGE_CASES) {
     test(`every attendee is told once: ${expectedBody}`, async () => {
-        const meeting = await insertMeetingWithoutInvites(initialFields);
+        const meeting = await createMeetingWithoutInvites(initialFields);
         await sendMeetingPatch(testServer, ana, meeting, patch);
         assert.deepEqual(await drainNotifications(meeting), buildExpectedNotices(expectedBody, patch.title));
     });
 }
 
 test('new notes on a cancelled meeting do not announce the cancellation again', async () => {
-    const { body: meeting } = await sendMeetingPatch(testServer, ana, await insertMeetingWithoutInvites(), {
+    const { body: meeting } = await sendMeetingPatch(testServer, ana, await createMeetingWithoutInvites(), {
         state: 'cancelled',
     });
     await drainNotifications(meeting);
@@ -101,7 +101,7 @@ test('new notes on a cancelled meeting do not announce the cancellation again', 
 });
 
 test('a change to the attendee list alone notifies only those added or removed', async () => {
-    const meeting = await insertMeetingWithoutInvites({ location: null });
+    const meeting = await createMeetingWithoutInvites({ location: null });
     await sendMeetingPatch(testServer, ana, meeting, { title: 'Planning', attendee_ids: [ben.id, dan.id] });
     assert.deepEqual(await drainNotifications(meeting), [
         ['Cleo', 'meeting_changed', 'Planning', 'Ana removed you from this meeting · Mon 4 Mar 2030, 11:00 CET'],
@@ -110,7 +110,7 @@ test('a change to the attendee list alone notifies only those added or removed',
 });
 
 test('a removed attendee is not told the new title, time or location', async () => {
-    const meeting = await insertMeetingWithoutInvites({ attendee_ids: [cleo.id] });
+    const meeting = await createMeetingWithoutInvites({ attendee_ids: [cleo.id] });
     const patch = { title: 'Salaries', location: 'Room 7', attendee_ids: [dan.id], ...buildTimeRange(14) };
     await sendMeetingPatch(testServer, ana, meeting, patch);
     assert.deepEqual(await drainNotifications(meeting), [
@@ -121,11 +121,11 @@ test('a removed attendee is not told the new title, time or location', async () 
 
 test('a deletion notifies every active attendee, also one who declined', async () => {
     const formerMember = await insertMember(testServer);
-    const meeting = await insertMeeting(testServer, ana, { attendee_ids: [ben.id, cleo.id, formerMember.id] });
+    const meeting = await createMeeting(testServer, ana, { attendee_ids: [ben.id, cleo.id, formerMember.id] });
     await sendMeetingResponse(testServer, ben, meeting, 'declined');
     await deactivateMember(testServer, formerMember);
     await drainNotifications(meeting);
-    await testServer.request(ana, 'DELETE', `/meetings/${meeting.id}`);
+    await testServer.callApi(ana, 'DELETE', `/meetings/${meeting.id}`);
     assert.deepEqual(
         await drainNotifications(meeting),
         buildExpectedNotices('Ana deleted this meeting · Mon 4 Mar 2030, 11:00 CET'),
@@ -133,7 +133,7 @@ test('a deletion notifies every active attendee, also one who declined', async (
 });
 
 test('a decline notifies the organiser once', async () => {
-    const meeting = await insertMeetingWithoutInvites();
+    const meeting = await createMeetingWithoutInvites();
     await Promise.all([1, 2, 3].map(() => sendMeetingResponse(testServer, ben, meeting, 'declined')));
     assert.deepEqual(await drainNotifications(meeting), [
         ['Ana', 'meeting_changed', 'Planning', 'Ben declined this meeting'],
@@ -141,7 +141,7 @@ test('a decline notifies the organiser once', async () => {
 });
 
 test('an acceptance, a patch that changes nothing and a refused patch notify nobody', async () => {
-    const meeting = await insertMeetingWithoutInvites();
+    const meeting = await createMeetingWithoutInvites();
     const responses = [
         await sendMeetingResponse(testServer, ben, meeting, 'accepted'),
         await sendMeetingPatch(testServer, ana, meeting, { location: 'Room 4', attendee_ids: [cleo.id, ben.id] }),

@@ -18,7 +18,7 @@ async function importMeeting(organiser, location) {
 }
 
 async function listItems(member, path, query) {
-    return (await testServer.request(member, 'GET', path, { query })).body.items;
+    return (await testServer.callApi(member, 'GET', path, { query })).body.items;
 }
 
 test('imported locations count for conflicts and suggestions after the backfill job', async () => {

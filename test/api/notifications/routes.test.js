@@ -20,7 +20,7 @@ const testServer = await createTestServer({
     env: { ORGANISATION_TIMEZONE: 'Europe/Berlin' },
 });
 after(testServer.close);
-const { request, clock, pool, pushSender } = testServer;
+const { callApi, clock, pool, pushSender } = testServer;
 const creator = await insertMember(testServer, { display_name: 'Ana' });
 
 function assignTask(member, title = 'Pump') {
@@ -57,7 +57,7 @@ describe('notifications', () => {
             next_cursor: null,
             unread_count: 3,
         });
-        assert.equal((await request(member, 'GET', '/notifications?cursor=abc')).status, 400);
+        assert.equal((await callApi(member, 'GET', '/notifications?cursor=abc')).status, 400);
     });
 
     test('only their member can mark one as read, and a repeat succeeds', async () => {
@@ -66,11 +66,11 @@ describe('notifications', () => {
         await assignTask(member);
         const url = `/notifications/${(await getNotificationPage(testServer, member)).items[0].id}/read`;
 
-        assert.equal((await request(admin, 'POST', url)).status, 404);
-        assert.equal((await request(admin, 'POST', '/notifications/read-all')).status, 204);
+        assert.equal((await callApi(admin, 'POST', url)).status, 404);
+        assert.equal((await callApi(admin, 'POST', '/notifications/read-all')).status, 204);
         assert.equal((await getNotificationPage(testServer, member)).unread_count, 1);
-        assert.equal((await request(member, 'POST', url)).status, 204);
-        assert.equal((await request(member, 'POST', url)).status, 204);
+        assert.equal((await callApi(member, 'POST', url)).status, 204);
+        assert.equal((await callApi(member, 'POST', url)).status, 204);
         assert.equal((await getNotificationPage(testServer, member)).unread_count, 0);
     });
 
@@ -78,15 +78,15 @@ describe('notifications', () => {
         const member = await insertMember(testServer);
         await assignTask(member);
         const body = { latest_created_at: clock.now().toISOString() };
-        clock.advance(1);
+        clock.advanceTime(1);
         await assignTask(member);
 
-        await request(member, 'POST', '/notifications/read-all', { body });
+        await callApi(member, 'POST', '/notifications/read-all', { body });
         assert.deepEqual(
             (await getNotificationPage(testServer, member)).items.map(({ read }) => read),
             [false, true],
         );
-        await request(member, 'POST', '/notifications/read-all');
+        await callApi(member, 'POST', '/notifications/read-all');
         assert.equal((await getNotificationPage(testServer, member)).unread_count, 0);
     });
 
@@ -118,8 +118,8 @@ describe('preferences', () => {
 
     test('have defaults; a PUT without timezone keeps it, and null clears it', async () => {
         const member = await insertMember(testServer);
-        const putPreferences = async (body) => (await request(member, 'PUT', '/preferences', { body })).body;
-        const getPreferences = async () => (await request(member, 'GET', '/preferences')).body;
+        const putPreferences = async (body) => (await callApi(member, 'PUT', '/preferences', { body })).body;
+        const getPreferences = async () => (await callApi(member, 'GET', '/preferences')).body;
 
         assert.deepEqual(await getPreferences(), {
             push: true,
@@ -144,7 +144,7 @@ describe('preferences', () => {
             ['timezone', '+02:00'],
             ['member_id', creator.id],
         ]) {
-            const { status, body } = await request(creator, 'PUT', '/preferences', {
+            const { status, body } = await callApi(creator, 'PUT', '/preferences', {
                 body: { ...preferences, [field]: value },
             });
             assert.deepEqual([status, Object.keys(body.field_errors)], [400, [field]]);
@@ -193,7 +193,7 @@ describe('pushes', () => {
     test('signing out stops pushes to that phone only', async () => {
         const { member, pushTokens } = await insertMemberWithTwoDevices();
         await assignTask(member);
-        await request(member, 'POST', '/auth/sign-out');
+        await callApi(member, 'POST', '/auth/sign-out');
         assert.deepEqual(await countPushesAfterDelivery(pushTokens), [0, 1]);
     });
 
@@ -203,7 +203,7 @@ describe('pushes', () => {
         const replacedToken = await registerDevice(testServer, member);
         await registerDevice(testServer, member, pushToken);
         await assignTask(previousOwner, 'Not pushed');
-        await request(previousOwner, 'POST', '/auth/sign-out');
+        await callApi(previousOwner, 'POST', '/auth/sign-out');
         await assignTask(member, 'Pushed');
 
         assert.deepEqual(await countPushesAfterDelivery([pushToken, replacedToken]), [1, 0]);

@@ -8,10 +8,10 @@ import { assertScriptFails, buildProductionEnv, runScript } from '../../support/
 const START_SCRIPT = 'server/src/main.js';
 const SYNC_SCRIPT = 'server/src/commands/syncAccounts.js';
 
-const { databaseUrl, drop } = await createTemporaryDatabase();
+const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
 const crm = await startLoopbackCrm({ users: [buildCrmUser('ana'), buildCrmUser('ben')] });
 const env = { ...buildProductionEnv(databaseUrl, crm), LOG_LEVEL: 'error' };
-after(() => Promise.all([crm.close(), drop()]));
+after(() => Promise.all([crm.close(), dropDatabase()]));
 
 describe('production commands', { concurrency: 2 }, () => {
     test('start names a missing variable', () =>
@@ -19,7 +19,7 @@ describe('production commands', { concurrency: 2 }, () => {
 
     test('start names DATABASE_URL when the database is unreachable', async () => {
         const proxy = await startDatabaseProxy(databaseUrl);
-        proxy.stop();
+        proxy.stopProxy();
         await assertScriptFails(
             START_SCRIPT,
             { ...env, DATABASE_URL: proxy.databaseUrl },

@@ -23,7 +23,7 @@ await pool.query('CREATE TABLE numbers (value integer PRIMARY KEY)');
 after(async () => {
     await server.close();
     await pool.end();
-    proxy.stop();
+    proxy.stopProxy();
     await testServer.close();
 });
 
@@ -121,7 +121,7 @@ test('requests get 503 while connections are dropped and refused, and the server
     await lock.waitForBlockedStatement();
     assert.equal(await sendRequest(member, 'GET', '/health'), 204);
 
-    proxy.stop();
+    proxy.stopProxy();
 
     assert.equal(await interruptedWrite, '503 database_unavailable');
     assert.equal(await sendRequest(member, 'GET', '/health'), '503 database_unavailable');
@@ -132,7 +132,7 @@ test('requests get 503 while connections are dropped and refused, and the server
     );
 
     await lock.release();
-    await proxy.restart();
+    await proxy.restartProxy();
     assert.equal(await sendRequest(member, 'POST', '/tasks', buildTaskBody(member)), 201);
     await waitUntil(() => pool.idleCount === pool.totalCount);
 });

@@ -20,7 +20,7 @@ const testServer = await createTestServer({
         server.server.connectionsCheckingInterval = 50;
     },
 });
-const { request } = testServer;
+const { callApi } = testServer;
 const { port } = new URL(await testServer.listen());
 after(testServer.close);
 
@@ -36,7 +36,7 @@ test('every route but sign-in and health refuses a missing token before it reads
     const publicRoutes = [];
     for (const { method, url } of routes) {
         const path = url.replace(/:\w+/g, randomUUID());
-        const { status, body } = await request(null, method, path, { body: '{', headers: JSON_HEADERS });
+        const { status, body } = await callApi(null, method, path, { body: '{', headers: JSON_HEADERS });
         if (status !== 401 || (method !== 'HEAD' && body.code !== 'unauthenticated')) {
             publicRoutes.push(`${method} ${url}`);
         }
@@ -55,7 +55,7 @@ test('successes and errors carry the security headers, and no CORS header', asyn
         [null, '/unknown'],
         [null, '/%zz'],
     ]) {
-        const { headers } = await request(caller, 'GET', path, { headers: { origin: 'https://example.com' } });
+        const { headers } = await callApi(caller, 'GET', path, { headers: { origin: 'https://example.com' } });
         assert.equal(headers['content-security-policy'], "default-src 'none';frame-ancestors 'none'", path);
         assert.equal(headers['x-content-type-options'], 'nosniff');
         assert.equal(headers['cache-control'], 'no-store');
@@ -78,7 +78,7 @@ test("Fastify's own errors have the API's error shape", async () => {
     ];
 
     for (const [method, path, options, expectedStatus, expectedCode] of cases) {
-        const { status, body } = await request(member, method, path, options);
+        const { status, body } = await callApi(member, method, path, options);
         assert.deepEqual([status, body], [expectedStatus, { code: expectedCode, message: body.message }]);
         assert.doesNotMatch(body.message, /internal detail/);
     }
@@ -99,7 +99,7 @@ test("malformed HTTP and a stalled request are answered in the API's error shape
 
 test('a body can be empty or up to 64 KiB', async () => {
     const member = await insertMember(testServer);
-    const sendBody = (body) => request(member, 'POST', '/notifications/read-all', { body, headers: JSON_HEADERS });
+    const sendBody = (body) => callApi(member, 'POST', '/notifications/read-all', { body, headers: JSON_HEADERS });
 
     assert.equal((await sendBody('')).status, 204);
     assert.equal((await sendBody('{}'.padEnd(65_536))).status, 204);
@@ -111,7 +111,7 @@ test('a body that is not UTF-8 is refused', async () => {
     const member = await insertMember(testServer);
     const bytes = Buffer.from(JSON.stringify(buildTaskBody(member, { title: 'Café' })), 'latin1');
 
-    const { status, body } = await request(member, 'POST', '/tasks', { body: bytes, headers: JSON_HEADERS });
+    const { status, body } = await callApi(member, 'POST', '/tasks', { body: bytes, headers: JSON_HEADERS });
 
     assert.deepEqual([status, body.field_errors], [400, { body: 'invalid_characters' }]);
 });
@@ -119,14 +119,14 @@ test('a body that is not UTF-8 is refused', async () => {
 test('the rate limit counts each member across routes, and spares other members and the health check', async () => {
     const [member, otherMember] = [await insertMember(testServer), await insertMember(testServer)];
     for (let requestCount = 0; requestCount < 20; requestCount += 1) {
-        assert.equal((await request(member, 'GET', '/me')).status, 200);
-        await request(null, 'GET', '/health');
+        assert.equal((await callApi(member, 'GET', '/me')).status, 200);
+        await callApi(null, 'GET', '/health');
     }
 
-    const { status, body, headers } = await request(member, 'GET', '/members');
+    const { status, body, headers } = await callApi(member, 'GET', '/members');
 
     assert.deepEqual([status, body.code], [429, 'rate_limited']);
     assert.ok(headers['retry-after'] >= 1 && headers['retry-after'] <= 60);
-    assert.equal((await request(otherMember, 'GET', '/me')).status, 200);
-    assert.equal((await request(null, 'GET', '/health')).status, 204);
+    assert.equal((await callApi(otherMember, 'GET', '/me')).status, 200);
+    assert.equal((await callApi(null, 'GET', '/health')).status, 204);
 });

@@ -13,16 +13,16 @@ import { lockTable } from '../../support/tableLock.js';
 import { buildTaskBody, createTask, requestStateChange } from '../../support/taskFixtures.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
-const { databaseUrl, drop } = await createTemporaryDatabase();
+const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
 const pool = createPool(databaseUrl, { max: 1 });
 const crm = await startLoopbackCrm({ users: [buildCrmUser('ana'), buildCrmUser('ben')] });
 const installDirectory = await mkdtemp(join(tmpdir(), 'crewdue-production-'));
 const startups = [];
 
 after(async () => {
-    await Promise.allSettled(startups.map(async (startup) => (await startup).stop()));
+    await Promise.allSettled(startups.map(async (startup) => (await startup).stopServer()));
     await Promise.all([crm.close(), pool.end(), rm(installDirectory, { recursive: true })]);
-    await drop();
+    await dropDatabase();
 });
 
 /** Installs the server as docs/operating.md describes. */
@@ -42,7 +42,7 @@ function startInstance() {
 }
 
 async function signIn(instance, { userName: username, password }) {
-    const { status, body } = await instance.request(null, 'POST', '/auth/sign-in', { body: { username, password } });
+    const { status, body } = await instance.callApi(null, 'POST', '/auth/sign-in', { body: { username, password } });
     return { status, ...body.member, token: body.token };
 }
 
@@ -56,13 +56,13 @@ test('the production server, from a production-only install outside the checkout
         const task = await createTask(firstInstance, creator, { assignee_ids: [assignee.id] });
         await requestStateChange(secondInstance, assignee, task, 'done');
 
-        assert.equal((await firstInstance.request(creator, 'GET', `/tasks/${task.id}`)).body.state, 'done');
+        assert.equal((await firstInstance.callApi(creator, 'GET', `/tasks/${task.id}`)).body.state, 'done');
         assert.doesNotMatch(firstInstance.output + secondInstance.output, /"level":[456]0|Warning/);
     });
 
     await context.test("the only members are the CRM's, and a sync is scheduled every minute", async () => {
         const listUsernames = async () =>
-            (await firstInstance.request(creator, 'GET', '/members')).body.items.map((member) => member.username);
+            (await firstInstance.callApi(creator, 'GET', '/members')).body.items.map((member) => member.username);
         assert.deepEqual(await listUsernames(), ['ana', 'ben']);
         crm.users.push(buildCrmUser('cleo'));
 
@@ -80,11 +80,11 @@ test('the production server, from a production-only install outside the checkout
         await pool.query("ALTER TABLE tasks ADD CONSTRAINT injected_fault CHECK (title <> 'confidential fault')");
         await signIn(firstInstance, { userName: 'confidential', password: 'confidential' });
         await createTask(firstInstance, creator, { title: 'confidential', description: 'confidential' });
-        await firstInstance.request(creator, 'GET', '/tasks', { query: { search: 'confidential' } });
-        await firstInstance.request(creator, 'GET', '/confidential', { query: { search: 'confidential' } });
-        await firstInstance.request(creator, 'GET', '/%zz', { query: { search: 'confidential' } });
-        await firstInstance.request(creator, 'POST', '/tasks', { body: { confidential: 'confidential' } });
-        await firstInstance.request(creator, 'POST', '/tasks', {
+        await firstInstance.callApi(creator, 'GET', '/tasks', { query: { search: 'confidential' } });
+        await firstInstance.callApi(creator, 'GET', '/confidential', { query: { search: 'confidential' } });
+        await firstInstance.callApi(creator, 'GET', '/%zz', { query: { search: 'confidential' } });
+        await firstInstance.callApi(creator, 'POST', '/tasks', { body: { confidential: 'confidential' } });
+        await firstInstance.callApi(creator, 'POST', '/tasks', {
             body: buildTaskBody(creator, { title: 'confidential fault' }),
         });
 
@@ -102,9 +102,9 @@ test('the production server, from a production-only install outside the checkout
             const pendingTask = createTask(firstInstance, creator);
             await lock.waitForBlockedStatement();
 
-            const exitCode = firstInstance.stop();
+            const exitCode = firstInstance.stopServer();
             await waitUntil(() =>
-                firstInstance.request(null, 'GET', '/health').then(
+                firstInstance.callApi(null, 'GET', '/health').then(
                     () => false,
                     () => true,
                 ),
@@ -113,7 +113,7 @@ test('the production server, from a production-only install outside the checkout
 
             const task = await pendingTask;
             assert.equal(await exitCode, 0);
-            assert.equal((await secondInstance.request(creator, 'GET', `/tasks/${task.id}`)).status, 200);
+            assert.equal((await secondInstance.callApi(creator, 'GET', `/tasks/${task.id}`)).status, 200);
         },
     );
 
@@ -125,7 +125,7 @@ test('the production server, from a production-only install outside the checkout
             const instance = await startInstance();
 
             assert.match(instance.output, /CRM_URL did not answer.*ECONNREFUSED.*Account sync failed/);
-            assert.equal((await instance.request(creator, 'GET', '/tasks')).status, 200);
+            assert.equal((await instance.callApi(creator, 'GET', '/tasks')).status, 200);
             assert.equal((await signIn(instance, crm.users[0])).status, 503);
         },
     );

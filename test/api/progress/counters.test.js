@@ -22,14 +22,14 @@ const colleague = await insertMember(testServer);
 const project = await insertProject(testServer, { name: 'Fit-out' });
 
 beforeEach(async () => {
-    clock.set(NOW);
+    clock.setTime(NOW);
     await pool.query('DELETE FROM tasks');
 });
 
 /** Asserts that the counters agree with a scan of the tasks, which a due range forces, and returns the total. */
 async function readVerifiedTotal() {
-    const counted = await testServer.request(admin, 'GET', '/progress');
-    const scanned = await testServer.request(admin, 'GET', '/progress?due_from=2000-01-01T00:00:00Z');
+    const counted = await testServer.callApi(admin, 'GET', '/progress');
+    const scanned = await testServer.callApi(admin, 'GET', '/progress?due_from=2000-01-01T00:00:00Z');
     assert.deepEqual(counted.body, scanned.body);
     return counted.body.total;
 }
@@ -69,7 +69,7 @@ test('counters stay exact under concurrent creates, edits, state changes and del
         await requestTaskEdit(testServer, admin, task, { assignee_ids: [nextAssignee.id], project_id: project.id });
         await requestStateChange(testServer, admin, task, 'done');
         if (index % 4 === 0) {
-            await testServer.request(admin, 'DELETE', `/tasks/${task.id}`);
+            await testServer.callApi(admin, 'DELETE', `/tasks/${task.id}`);
         }
     }
 
@@ -106,8 +106,8 @@ test('recountOverdueTasks moves every overdue task into the counters, and change
     );
     assert.equal(rows[0].overdue_count, 501);
     assert.equal((await readVerifiedTotal()).overdue_count, 501);
-    assert.equal((await testServer.request(admin, 'GET', `/tasks/${task.id}`)).body.updated_at, task.updated_at);
+    assert.equal((await testServer.callApi(admin, 'GET', `/tasks/${task.id}`)).body.updated_at, task.updated_at);
     // The clock of another instance can be behind the one that recounted.
-    clock.set(PAST_DUE_AT);
+    clock.setTime(PAST_DUE_AT);
     assert.equal((await readVerifiedTotal()).overdue_count, 0);
 });

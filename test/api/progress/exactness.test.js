@@ -63,7 +63,7 @@ function listFigures(progress, filter) {
 async function assertListLength(caller, [expectedLength, taskFilter]) {
     const filterJson = JSON.stringify(taskFilter);
     const query = { ...JSON.parse(filterJson), limit: 200 };
-    const { body } = await testServer.request(caller, 'GET', '/tasks', { query });
+    const { body } = await testServer.callApi(caller, 'GET', '/tasks', { query });
     assert.equal(body.items?.length, expectedLength, `length of GET /tasks for ${filterJson}`);
 }
 
@@ -72,13 +72,13 @@ test('every figure equals an independent count and the length of its drill-down 
         const scenario = await insertScenario(testServer, generatedScenario);
         for (const request of scenario.requests) {
             const { caller, query } = request;
-            testServer.clock.set(scenario.now);
-            const { status, body: progress } = await testServer.request(caller, 'GET', '/progress', { query });
+            testServer.clock.setTime(scenario.now);
+            const { status, body: progress } = await testServer.callApi(caller, 'GET', '/progress', { query });
             assert.equal(status, 200);
             assertIndependentCounts(progress, scenario, request);
 
             // A list is opened some time after its figure was counted.
-            testServer.clock.advance(20_000);
+            testServer.clock.advanceTime(20_000);
             const { week_count: _weekCount, ...filter } = query;
             await Promise.all(listFigures(progress, filter).map((figure) => assertListLength(caller, figure)));
         }

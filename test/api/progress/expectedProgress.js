@@ -15,7 +15,7 @@ export function createWeekNumberer({ timezone, week_start_day: weekStartDay }) {
     };
 }
 
-function isSelected(task, caller, query) {
+function matchesQuery(task, caller, query) {
     const assigned = task.assignee_ids.includes(caller.id);
     const created = task.creator_id === caller.id;
     return (
@@ -51,7 +51,7 @@ function countTasks(tasks, now) {
 
 /** Returns the figures, with `projectCounts` and `memberCounts` as Maps by id. */
 export function computeExpectedProgress({ organisation, tasks, now }, caller, query) {
-    const chartTasks = tasks.filter((task) => isSelected(task, caller, query));
+    const chartTasks = tasks.filter((task) => matchesQuery(task, caller, query));
     const selectedTasks = chartTasks.filter(
         (task) => (!query.due_from || task.due_at >= query.due_from) && (!query.due_to || task.due_at < query.due_to),
     );

@@ -11,12 +11,12 @@ after(() => testServer.close());
 
 let member;
 beforeEach(async () => {
-    testServer.clock.set(NOW);
+    testServer.clock.setTime(NOW);
     member = await insertMember(testServer);
 });
 
 function requestProgress(query) {
-    return testServer.request(member, 'GET', '/progress', { query });
+    return testServer.callApi(member, 'GET', '/progress', { query });
 }
 
 test('a member without tasks gets no rows, no percent and eight empty weeks', async () => {
@@ -31,7 +31,7 @@ test('a task becomes overdue one millisecond after its due time', async () => {
     await insertTask(testServer, { creator_id: member.id, due_at: NOW });
     assert.equal((await requestProgress()).body.total.overdue_count, 0);
 
-    testServer.clock.advance(1);
+    testServer.clock.advanceTime(1);
 
     assert.deepEqual((await requestProgress()).body.overdue_by_age, [
         { due_from: '2027-03-09T15:00:00.001Z', due_to: '2027-03-10T15:00:00.001Z', overdue_count: 1 },
@@ -44,7 +44,7 @@ test('a reopened task leaves its week, and counts in the week in which it is don
     const readWeeks = async () => (await requestProgress({ week_count: 2 })).body.by_week;
     const readDoneCounts = async () => (await readWeeks()).map((week) => week.done_count);
     const completion = await requestStateChange(testServer, member, await createTask(testServer, member), 'done');
-    testServer.clock.set('2027-03-16T15:00:00Z');
+    testServer.clock.setTime('2027-03-16T15:00:00Z');
     assert.deepEqual(await readWeeks(), [
         { start_at: '2027-03-08T05:00:00.000Z', end_at: '2027-03-15T04:00:00.000Z', done_count: 1 },
         { start_at: '2027-03-15T04:00:00.000Z', end_at: '2027-03-22T04:00:00.000Z', done_count: 0 },

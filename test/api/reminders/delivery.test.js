@@ -24,7 +24,7 @@ import {
 
 const testServer = await createTestServer({ now: '2030-01-08T12:00:00Z' });
 after(testServer.close);
-const { server, pool, clock, request, emailSender } = testServer;
+const { server, pool, clock, callApi, emailSender } = testServer;
 const owner = await insertRecipient(testServer, { email: null });
 
 async function insertDueTask(memberFields) {
@@ -32,7 +32,7 @@ async function insertDueTask(memberFields) {
     return { member, task: await insertTaskDueIn(testServer, owner, 20 * MINUTE_MS, { assignee_ids: [member.id] }) };
 }
 
-async function insertDueMeeting() {
+async function createDueMeeting() {
     const member = await insertRecipient(testServer);
     const meeting = await createMeetingStartingIn(testServer, owner, 20 * MINUTE_MS, { attendee_ids: [member.id] });
     return { member, meeting };
@@ -56,7 +56,7 @@ function buildMovedTimestamp() {
 
 const INVALIDATING_CHANGES = [
     ['the task is done', insertDueTask, ({ task }) => requestStateChange(testServer, owner, task, 'done')],
-    ['the task is deleted', insertDueTask, ({ task }) => request(owner, 'DELETE', `/tasks/${task.id}`)],
+    ['the task is deleted', insertDueTask, ({ task }) => callApi(owner, 'DELETE', `/tasks/${task.id}`)],
     [
         'the task has moved',
         insertDueTask,
@@ -69,21 +69,21 @@ const INVALIDATING_CHANGES = [
     ],
     ['the member is inactive', insertDueTask, ({ member }) => deactivateMember(testServer, member)],
     ['the channel is turned off', insertDueTask, ({ member }) => savePreferences(testServer, member, { email: false })],
-    ['the due time has passed', insertDueTask, () => clock.advance(20 * MINUTE_MS)],
-    ['the task is overdue', insertDueTask, () => clock.advance(2 * HOUR_MS)],
+    ['the due time has passed', insertDueTask, () => clock.advanceTime(20 * MINUTE_MS)],
+    ['the task is overdue', insertDueTask, () => clock.advanceTime(2 * HOUR_MS)],
     [
         'the meeting is cancelled',
-        insertDueMeeting,
+        createDueMeeting,
         ({ meeting }) => sendMeetingPatch(testServer, owner, meeting, { state: 'cancelled' }),
     ],
     [
         'the meeting has moved',
-        insertDueMeeting,
+        createDueMeeting,
         ({ meeting }) => sendMeetingPatch(testServer, owner, meeting, { start_at: buildMovedTimestamp() }),
     ],
     [
         'the attendee is removed',
-        insertDueMeeting,
+        createDueMeeting,
         ({ meeting }) => sendMeetingPatch(testServer, owner, meeting, { attendee_ids: [] }),
     ],
 ];
@@ -127,7 +127,7 @@ test('a failed send is retried twice, 5 minutes apart, and then marked failed', 
 
 test('a retry sends the title and the location as they are now', async (context) => {
     const sendMock = mockEmailFailure(context);
-    const { member, meeting } = await insertDueMeeting();
+    const { member, meeting } = await createDueMeeting();
     await runReminderCycle(testServer);
     sendMock.restore();
     await sendMeetingPatch(testServer, owner, meeting, { title: 'Site walk', location: 'Room 7' });

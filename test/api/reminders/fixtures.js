@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { enqueueDueReminders } from '@crewdue/server/reminders/scan';
 import { drainDeliveryQueues } from '../../support/deliveryJobs.js';
-import { insertMeeting } from '../../support/meetingFixtures.js';
+import { createMeeting } from '../../support/meetingFixtures.js';
 import { insertMember } from '../../support/memberFixtures.js';
 import { insertTask } from '../../support/taskFixtures.js';
 
@@ -30,7 +30,7 @@ export function insertTaskDueIn(testServer, member, offsetMs, fields) {
 
 /** Creates a meeting that starts in `offsetMs`. */
 export function createMeetingStartingIn(testServer, organiser, offsetMs, fields) {
-    return insertMeeting(testServer, organiser, {
+    return createMeeting(testServer, organiser, {
         title: 'Handover',
         start_at: buildRelativeTimestamp(testServer, offsetMs),
         end_at: buildRelativeTimestamp(testServer, offsetMs + HOUR_MS),

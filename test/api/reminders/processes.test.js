@@ -33,7 +33,7 @@ async function createDeployment(context, smtpOptions) {
     };
     async function startInstance(envOverrides) {
         const instance = await startServerProcess({ ...env, ...envOverrides });
-        context.after(instance.stop);
+        context.after(instance.stopServer);
         return instance;
     }
     return { smtp, env, startInstance };
@@ -115,17 +115,17 @@ test('a database outage during a scan loses no reminder and, unlike other reject
         DATABASE_URL: proxy.databaseUrl,
         NODE_OPTIONS: `--import=data:text/javascript,${encodeURIComponent(faultModule)}`,
     });
-    context.after(() => proxy.stop());
+    context.after(() => proxy.stopProxy());
     const lock = await lockTable(env.DATABASE_URL, 'reminder_logs');
     const member = await insertDueTasks();
     await boss.send('reminder-scan');
     await lock.waitForBlockedStatement();
-    proxy.stop();
+    proxy.stopProxy();
     await waitUntil(() => instance.output.includes('Job result was not stored'));
     await lock.release();
-    assert.equal((await instance.request(null, 'GET', '/health')).status, 503);
+    assert.equal((await instance.callApi(null, 'GET', '/health')).status, 503);
 
-    await proxy.restart();
+    await proxy.restartProxy();
     await boss.send('reminder-scan');
     await assertEachReminderSentOnce(smtp, member);
 

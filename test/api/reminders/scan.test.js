@@ -25,8 +25,8 @@ import {
 
 const testServer = await createTestServer({ env: { ORGANISATION_TIMEZONE: 'Europe/Berlin' } });
 after(testServer.close);
-const { clock, request, smsSender } = testServer;
-beforeEach(() => clock.set('2030-01-08T12:00:00Z'));
+const { clock, callApi, smsSender } = testServer;
+beforeEach(() => clock.setTime('2030-01-08T12:00:00Z'));
 
 async function listTitlesAfterScan(member) {
     await runReminderCycle(testServer);
@@ -43,20 +43,24 @@ for (const leadMinutes of [15, 30, 60, 1440]) {
         for (const expectedCount of [0, 2, 2]) {
             assert.equal((await listTitlesAfterScan(member)).length, expectedCount);
             assert.equal(listEmails(testServer, member).length, expectedCount);
-            clock.advance(1);
+            clock.advanceTime(1);
         }
     });
 }
 
 test('before_due goes to each assignee by their own lead time, and not to the creator', async () => {
-    const [creator, early, late] = await Promise.all([1, 2, 3].map(() => insertRecipient(testServer)));
-    await savePreferences(testServer, early, { lead_minutes: 60 });
-    await insertTaskDueIn(testServer, creator, 45 * MINUTE_MS, { assignee_ids: [early.id, late.id] });
+    const [creator, longLeadMember, shortLeadMember] = await Promise.all(
+        [1, 2, 3].map(() => insertRecipient(testServer)),
+    );
+    await savePreferences(testServer, longLeadMember, { lead_minutes: 60 });
+    await insertTaskDueIn(testServer, creator, 45 * MINUTE_MS, {
+        assignee_ids: [longLeadMember.id, shortLeadMember.id],
+    });
 
-    assert.deepEqual(await listTitlesAfterScan(early), ['Pump']);
-    assert.deepEqual(await listTitlesAfterScan(late), []);
-    clock.advance(15 * MINUTE_MS);
-    assert.deepEqual(await listTitlesAfterScan(late), ['Pump']);
+    assert.deepEqual(await listTitlesAfterScan(longLeadMember), ['Pump']);
+    assert.deepEqual(await listTitlesAfterScan(shortLeadMember), []);
+    clock.advanceTime(15 * MINUTE_MS);
+    assert.deepEqual(await listTitlesAfterScan(shortLeadMember), ['Pump']);
     assert.deepEqual(await listTitlesAfterScan(creator), []);
 });
 
@@ -83,7 +87,7 @@ test('overdue goes once to the assignees, and in the app only to a creator who i
     const pushToken = await registerDevice(testServer, creator);
     await insertTaskDueIn(testServer, creator, -HOUR_MS, { assignee_ids: [assignee.id] });
     await runReminderCycle(testServer);
-    clock.advance(24 * HOUR_MS);
+    clock.advanceTime(24 * HOUR_MS);
     await runReminderCycle(testServer);
 
     assert.deepEqual(await listReminderLogs(testServer, assignee), ['overdue email sent 1', 'overdue in_app sent 1']);
@@ -110,7 +114,7 @@ test('only open tasks and scheduled meetings remind', async () => {
         });
     }
     const meeting = await createMeetingStartingIn(testServer, member, MINUTE_MS);
-    await request(member, 'DELETE', `/meetings/${meeting.id}`);
+    await callApi(member, 'DELETE', `/meetings/${meeting.id}`);
 
     assert.deepEqual(await listTitlesAfterScan(member), ['in_progress', 'in_progress']);
 });

@@ -4,7 +4,7 @@ import { after, describe, it } from 'node:test';
 import { createSession } from '@crewdue/server/auth/sessions';
 import fc from 'fast-check';
 import { assertWritesNothing, readDatabaseFingerprint } from '../../support/databaseFingerprint.js';
-import { buildTimeRange, insertMeeting } from '../../support/meetingFixtures.js';
+import { buildTimeRange, createMeeting } from '../../support/meetingFixtures.js';
 import { insertMember, insertOrganisation } from '../../support/memberFixtures.js';
 import { createTask, insertProject } from '../../support/taskFixtures.js';
 import { createTestServer } from '../../support/testServer.js';
@@ -26,7 +26,7 @@ const testServer = await createTestServer({
 });
 after(testServer.close);
 
-const { pool, request } = testServer;
+const { pool, callApi } = testServer;
 const admin = await insertMember(testServer, { is_admin: true });
 const member = await insertMember(testServer);
 const inactiveMember = await insertMember(testServer, { active: false });
@@ -36,7 +36,7 @@ const callers = [admin, member, admin, member, foreignMember];
 /** By the first segment of a route's URL: creates an item that `admin` owns and `member` takes part in. */
 const TARGET_FACTORIES = {
     tasks: () => createTask(testServer, admin, { assignee_ids: [member.id] }),
-    meetings: () => insertMeeting(testServer, admin, { attendee_ids: [member.id], location: 'Room 4' }),
+    meetings: () => createMeeting(testServer, admin, { attendee_ids: [member.id], location: 'Room 4' }),
     projects: () => insertProject(testServer, { name: randomUUID() }),
     async notifications() {
         const task = await TARGET_FACTORIES.tasks();
@@ -79,21 +79,22 @@ function formatQuery(query) {
 
 /** A part that the route has no schema for is usually absent. An absent `id` stands for the current target's. */
 function buildRequestArbitrary({ schema }) {
-    const rarely = (values) => fc.oneof({ arbitrary: fc.constant(undefined), weight: 4 }, values);
-    const buildPart = (partSchema) => (partSchema ? buildInputArbitrary(partSchema, samples) : rarely(malformedValues));
+    const buildOptionalArbitrary = (values) => fc.oneof({ arbitrary: fc.constant(undefined), weight: 4 }, values);
+    const buildPart = (partSchema) =>
+        partSchema ? buildInputArbitrary(partSchema, samples) : buildOptionalArbitrary(malformedValues);
     return fc.noBias(
         fc.record({
             callerIndex: fc.nat(callers.length - 1),
-            id: rarely(fc.oneof(fc.constantFrom(...samples.ids), malformedValues)),
+            id: buildOptionalArbitrary(fc.oneof(fc.constantFrom(...samples.ids), malformedValues)),
             query: buildPart(schema.querystring),
             body: buildPart(schema.body),
-            idempotencyKey: rarely(fc.oneof(fc.uuid(), fc.constantFrom(task.id, 'key'))),
+            idempotencyKey: buildOptionalArbitrary(fc.oneof(fc.uuid(), fc.constantFrom(task.id, 'key'))),
         }),
     );
 }
 
 function sendJson(caller, method, url, body, headers) {
-    return request(caller, method, url, { body, headers: { 'content-type': 'application/json', ...headers } });
+    return callApi(caller, method, url, { body, headers: { 'content-type': 'application/json', ...headers } });
 }
 
 describe('generated requests cause no 5xx, and no write with a 4xx', () => {

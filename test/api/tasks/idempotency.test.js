@@ -29,7 +29,7 @@ const WRITES = {
 };
 
 async function sendWrite([method, url, body], key, member = creator) {
-    const response = await testServer.request(member, method, url, { body, headers: { 'Idempotency-Key': key } });
+    const response = await testServer.callApi(member, method, url, { body, headers: { 'Idempotency-Key': key } });
     return { status: response.status, body: response.body };
 }
 
@@ -103,11 +103,11 @@ describe('Idempotency-Key', () => {
         const key = randomUUID();
         const firstResponse = await sendWrite(WRITES.create(), key);
 
-        clock.set('2030-07-12T12:00:00.000Z');
+        clock.setTime('2030-07-12T12:00:00.000Z');
         await pruneJob.run(testServer.server);
         assert.deepEqual(await sendWrite(WRITES.create(), key), firstResponse);
 
-        clock.advance(1);
+        clock.advanceTime(1);
         await pruneJob.run(testServer.server);
         assert.equal((await sendWrite(WRITES.create(), key)).body.updated_at, '2030-07-12T12:00:00.001Z');
     });

@@ -33,7 +33,7 @@ await insertTasks(
 );
 
 function requestList(member, query) {
-    return testServer.request(member, 'GET', '/tasks', { query });
+    return testServer.callApi(member, 'GET', '/tasks', { query });
 }
 
 function joinLabels({ items }) {

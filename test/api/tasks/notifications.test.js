@@ -85,6 +85,6 @@ it('notifies the creator and the assignees of a comment', async () => {
 
 it('notifies the assignees of a deletion', async () => {
     const task = await insertSharedTask();
-    await testServer.request(admin, 'DELETE', `/tasks/${task.id}`);
+    await testServer.callApi(admin, 'DELETE', `/tasks/${task.id}`);
     assert.deepEqual(await listNotifications(task), [['assignee', 'task_changed', 'Chen Wei deleted this task']]);
 });

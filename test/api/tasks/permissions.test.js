@@ -7,16 +7,16 @@ import { requestComment, requestStateChange, requestTaskEdit } from '../../suppo
 import { startTaskTestServer } from './taskTestServer.js';
 
 const { testServer, members, createAssignedTask } = await startTaskTestServer();
-const { pool, request } = testServer;
+const { pool, callApi } = testServer;
 
 const ACTIONS = {
-    read: (member, task) => request(member, 'GET', `/tasks/${task.id}`),
+    read: (member, task) => callApi(member, 'GET', `/tasks/${task.id}`),
     comment: (member, task) => requestComment(testServer, member, task, 'Noted'),
     changeState: (member, task) => requestStateChange(testServer, member, task, 'done'),
     edit: (member, task) => requestTaskEdit(testServer, member, task, { title: 'Renamed' }),
     reassign: (member, task) => requestTaskEdit(testServer, member, task, { assignee_ids: [members.admin.id] }),
     editStale: (member, task) => requestTaskEdit(testServer, member, task, { updated_at: '2001-01-01T00:00:00Z' }),
-    delete: (member, task) => request(member, 'DELETE', `/tasks/${task.id}`),
+    delete: (member, task) => callApi(member, 'DELETE', `/tasks/${task.id}`),
 };
 
 const ROLES = ['creator', 'assignee', 'admin', 'unrelatedMember', 'foreignAdmin'];
@@ -61,6 +61,6 @@ describe('visibility', () => {
     });
 
     it('refuses scope=all to a member who is not an admin', async () => {
-        assertError(await request(members.creator, 'GET', '/tasks?scope=all'), 403, 'forbidden');
+        assertError(await callApi(members.creator, 'GET', '/tasks?scope=all'), 403, 'forbidden');
     });
 });

@@ -7,14 +7,14 @@ import { startTaskTestServer } from './taskTestServer.js';
 
 const { testServer, members, createAssignedTask } = await startTaskTestServer();
 const { creator, admin, foreignAdmin } = members;
-const { pool, request } = testServer;
+const { pool, callApi } = testServer;
 
 function requestProjectEdit(member, project, body) {
-    return request(member, 'PATCH', `/projects/${project.id}`, { body });
+    return callApi(member, 'PATCH', `/projects/${project.id}`, { body });
 }
 
 async function readProject(projectId) {
-    const { body } = await request(creator, 'GET', '/projects');
+    const { body } = await callApi(creator, 'GET', '/projects');
     return body.items.find(({ id }) => id === projectId);
 }
 
@@ -50,7 +50,7 @@ describe('GET /projects', () => {
         for (const name of ['Zoning', 'audit', 'École']) {
             await insertProject(testServer, { name, org_id: foreignAdmin.org_id });
         }
-        const { body } = await request(foreignAdmin, 'GET', '/projects');
+        const { body } = await callApi(foreignAdmin, 'GET', '/projects');
         assert.deepEqual(
             body.items.map(({ name }) => name),
             ['audit', 'École', 'Zoning'],

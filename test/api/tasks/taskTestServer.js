@@ -10,7 +10,7 @@ export const NOW = '2030-06-12T12:00:00.000Z';
 export async function startTaskTestServer() {
     const testServer = await createTestServer({ now: NOW });
     after(testServer.close);
-    beforeEach(() => testServer.clock.set(NOW));
+    beforeEach(() => testServer.clock.setTime(NOW));
 
     const otherOrganisation = await insertOrganisation(testServer);
     const members = {
@@ -28,7 +28,7 @@ export async function startTaskTestServer() {
     }
 
     async function readTask({ id }) {
-        const response = await testServer.request(members.admin, 'GET', `/tasks/${id}`);
+        const response = await testServer.callApi(members.admin, 'GET', `/tasks/${id}`);
         assert.equal(response.status, 200);
         return response.body;
     }

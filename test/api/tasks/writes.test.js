@@ -9,14 +9,14 @@ import { NOW, startTaskTestServer } from './taskTestServer.js';
 
 const { testServer, members, createAssignedTask, readTask } = await startTaskTestServer();
 const { creator, assignee, admin, inactiveMember, foreignAdmin } = members;
-const { pool, request } = testServer;
+const { pool, callApi } = testServer;
 const project = await insertProject(testServer, { name: 'Warehouse' });
 const foreignProject = await insertProject(testServer, { name: 'Warehouse', org_id: foreignAdmin.org_id });
 
 const SCHEDULE = { start_at: '2030-07-01T08:00:00.000Z', due_at: '2030-07-02T08:00:00.000Z' };
 
 function requestCreate(fields) {
-    return request(creator, 'POST', '/tasks', { body: buildTaskBody(assignee, fields) });
+    return callApi(creator, 'POST', '/tasks', { body: buildTaskBody(assignee, fields) });
 }
 
 async function listStoredAssigneeIds(task) {
@@ -89,7 +89,7 @@ describe('POST /tasks', () => {
     });
 
     it('names every missing field', async () => {
-        const response = await request(creator, 'POST', '/tasks', { body: {} });
+        const response = await callApi(creator, 'POST', '/tasks', { body: {} });
         assertFieldErrors(response, { title: 'required', assignee_ids: 'required', due_at: 'required' });
     });
 });
@@ -174,7 +174,7 @@ describe('PATCH /tasks/:id', () => {
 
     it('advances updated_at when the clock has gone back', async () => {
         const task = await createAssignedTask();
-        testServer.clock.advance(-60_000);
+        testServer.clock.advanceTime(-60_000);
         const { body } = await requestTaskEdit(testServer, creator, task, { title: 'Renamed' });
         assert.equal(body.updated_at, '2030-06-12T12:00:00.001Z');
     });
@@ -213,7 +213,7 @@ describe('PATCH /tasks/:id', () => {
 describe('DELETE /tasks/:id', () => {
     it('keeps the row, marked as deleted', async () => {
         const task = await createAssignedTask();
-        const response = await request(creator, 'DELETE', `/tasks/${task.id}`);
+        const response = await callApi(creator, 'DELETE', `/tasks/${task.id}`);
         const { rows } = await pool.query('SELECT deleted FROM tasks WHERE id = $1', [task.id]);
         assert.deepEqual([response.status, response.body, rows], [204, null, [{ deleted: true }]]);
     });

@@ -10,7 +10,7 @@ const DEFAULT_CONTEXT_OPTIONS = {
 };
 
 async function buildStoredCredentials(testServer, member) {
-    const { status, body: profile } = await testServer.request(member, 'GET', '/me');
+    const { status, body: profile } = await testServer.callApi(member, 'GET', '/me');
     assert.equal(status, 200, `GET /me as ${member.username} answered ${status}`);
     return JSON.stringify({ version: 1, session: { token: member.token, profile }, signedOutTokens: [] });
 }

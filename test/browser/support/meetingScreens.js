@@ -21,6 +21,6 @@ export async function openMeeting(page, title) {
 /** Waits until the server's list of the meetings of `member` matches `expectedMeetings`. */
 export function expectSavedMeetings(testServer, member, expectedMeetings) {
     return expect
-        .poll(async () => (await testServer.request(member, 'GET', '/meetings')).body.items)
+        .poll(async () => (await testServer.callApi(member, 'GET', '/meetings')).body.items)
         .toMatchObject(expectedMeetings);
 }

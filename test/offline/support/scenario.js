@@ -37,21 +37,21 @@ export async function createScenario({ overHttp = false } = {}) {
     const task = await createTask(server, member, { title: 'Order tiles' });
     const transport = overHttp ? { baseURL: await server.listen() } : { adapter: server.axiosAdapter };
     const device = createTestDevice(transport);
-    await device.restart();
+    await device.restartApp();
     await signInMember(device, member);
     await device.loadList('task');
     await device.scope.flushCache();
 
     function readServerTask(taskId = task.id) {
-        return server.request(colleague, 'GET', `/tasks/${taskId}`).body;
+        return server.callApi(colleague, 'GET', `/tasks/${taskId}`).body;
     }
 
-    async function close() {
-        await device.kill();
+    async function closeScenario() {
+        await device.killApp();
         server.close();
     }
 
-    return { server, member, colleague, task, device, readServerTask, close };
+    return { server, member, colleague, task, device, readServerTask, close: closeScenario };
 }
 
 /** Like createScenario, and closes it when the test of `testContext` ends. */

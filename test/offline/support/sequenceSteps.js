@@ -98,19 +98,19 @@ function writeAsColleague(run, choice) {
     const { targetType, targetId } = pickElement(run.targets, choice);
     const actor = targetType === 'task' || targetId === invitation.id ? run.colleague : run.member;
     const path = `/${targetType}s/${targetId}`;
-    const { status, body: item } = server.request(actor, 'GET', path);
+    const { status, body: item } = server.callApi(actor, 'GET', path);
     if (status !== 200) {
         return;
     }
     run.contestedIds.add(targetId);
     const variant = (choice >> 2) % 8;
     if (variant === 0) {
-        server.request(actor, 'DELETE', path);
+        server.callApi(actor, 'DELETE', path);
     } else if (variant < 3 && targetType === 'task') {
         requestStateChange(server, actor, item, pickElement(listNextTaskStates(item.state), choice));
     } else {
         const body = { updated_at: item.updated_at, [COLLEAGUE_FIELDS[targetType]]: run.generateText() };
-        server.request(actor, 'PATCH', path, { body });
+        server.callApi(actor, 'PATCH', path, { body });
     }
 }
 
@@ -135,7 +135,7 @@ export const SEQUENCE_STEPS = {
     deleteItem: [1, deleteItem],
     writeAsColleague: [3, writeAsColleague],
     startRefresh: [3, startRefresh],
-    restartApp: [2, ({ device }) => device.restart()],
+    restartApp: [2, ({ device }) => device.restartApp()],
     setNetwork: [2, ({ device }, choice) => device.setNetwork(choice % 3 > 0)],
     startFault: [2, ({ server }, choice) => server.setSwitches(pickElement(FAULTS, choice))],
     endFault: [

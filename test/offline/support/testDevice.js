@@ -7,13 +7,13 @@ import { createScreenReads } from './screenReads.js';
 export const CREDENTIALS_KEY = 'secureStorage';
 
 /**
- * A phone that runs the app's real data layer. `entries` is its storage, and survives `restart`.
+ * A phone that runs the app's real data layer. `entries` is its storage, and survives `restartApp`.
  * Tests can replace `beforeStorageOperation(methodName, key)` and `interceptRequest(config, sendRequest)`.
  */
 export function createTestDevice({ adapter = 'http', ...httpConfig }) {
     let hasNetwork = true;
     let notifyNetworkChange = null;
-    let killApp = null;
+    let killCurrentApp = null;
 
     const device = {
         entries: new Map(),
@@ -49,10 +49,10 @@ export function createTestDevice({ adapter = 'http', ...httpConfig }) {
         },
 
         /** Ends the app as the system does: its storage and network calls have no effect from this moment. */
-        kill: () => killApp?.(),
+        killApp: () => killCurrentApp?.(),
 
-        async restart() {
-            await device.kill();
+        async restartApp() {
+            await device.killApp();
             await launchApp();
         },
     };
@@ -80,7 +80,7 @@ export function createTestDevice({ adapter = 'http', ...httpConfig }) {
             }
         }
 
-        function subscribe(listener) {
+        function subscribeToNetwork(listener) {
             notifyNetworkChange = listener;
             listener(hasNetwork);
             return () => {};
@@ -94,11 +94,11 @@ export function createTestDevice({ adapter = 'http', ...httpConfig }) {
                 writeToken: (text) => storage.setItem(CREDENTIALS_KEY, text),
                 deleteToken: () => storage.removeItem(CREDENTIALS_KEY),
             },
-            networkMonitor: { subscribe },
+            networkMonitor: { subscribe: subscribeToNetwork },
             generateUuid: randomUUID,
         });
         device.dataLayer = dataLayer;
-        killApp = () => {
+        killCurrentApp = () => {
             isKilled = true;
             return dataLayer.stopDataLayer();
         };
