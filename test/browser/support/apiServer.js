@@ -1,5 +1,5 @@
 import { registerBrowserSupport } from '@crewdue/dev/browserSupport.js';
-import { registerJobRunner } from '@crewdue/server/jobs/registerJobRunner';
+import { registerJobRunner } from '@crewdue/server/jobs/jobRunner';
 
 import { createTestServer } from '../../support/testServer.js';
 
