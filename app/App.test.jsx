@@ -4,7 +4,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { impactAsync } from 'expo-haptics';
 import { AccessibilityInfo, Modal, RefreshControl } from 'react-native';
 import { App } from './App.jsx';
-import { pressButton, setUpAppTests } from './jest/appFixtures.js';
+import { pressButton, setUpAppTests } from '@crewdue/test/support/jestFixtures.js';
 import { SettingsScreen } from './src/screens/Settings/SettingsScreen.jsx';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn() }));

@@ -4,7 +4,7 @@ import axios from 'axios';
 import * as SecureStore from 'expo-secure-store';
 import { AppRegistry } from 'react-native';
 
-import { pressButton, setUpAppTests } from './jest/appFixtures.js';
+import { pressButton, setUpAppTests } from '@crewdue/test/support/jestFixtures.js';
 
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { apiBaseUrl: 'https://crewdue.example.com' } } }));
 jest.mock('expo-secure-store');
