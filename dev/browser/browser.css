@@ -60,3 +60,12 @@ body {
     background: #0e509e;
     color: #ffffff;
 }
+
+/*
+ * An inactive screen keeps its layout on a phone, but the navigators give it `display: none` on the web. FlashList would
+ * then measure every row as 0 px high, and mount them all.
+ */
+#root div[style*='display: none'] {
+    display: flex !important;
+    visibility: hidden;
+}

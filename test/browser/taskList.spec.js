@@ -99,4 +99,12 @@ test('an admin searches, filters and scrolls through every task', async ({ testS
         await page.mouse.wheel(0, 20_000);
         await expect(getTaskRows(page, 'Close the books')).toBeInViewport({ timeout: 500 });
     }).toPass();
+
+    await test.step('a hidden list keeps its scroll position, and does not mount its other rows', async () => {
+        await page.getByRole('tab', { name: 'Calendar' }).click();
+        await expect(page.getByText('Nothing planned')).toBeVisible();
+        expect(await page.getByTestId('task-list-item').count()).toBeLessThan(40);
+        await page.getByRole('tab', { name: 'Tasks' }).click();
+        await expect(getTaskRows(page, 'Close the books')).toBeInViewport();
+    });
 });

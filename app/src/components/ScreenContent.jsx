@@ -6,8 +6,12 @@ import { useBottomInset, useIsTabScreen } from '../hooks/useBottomInset.js';
 import { useColors } from '../hooks/useTheme.js';
 import { HeaderBackdrop } from './HeaderBackdrop.jsx';
 
-// By default FlashList scrolls after its first visible row, also when a new order or search moves that row far away.
-export const NO_SCROLL_ANCHORING = { disabled: true };
+export const DEFAULT_LIST_PROPS = {
+    // Otherwise FlashList scrolls after its first visible row, also when a new order or search moves that row far away.
+    maintainVisibleContentPosition: { disabled: true },
+    // FlashList's default on phones. Its web default is twice that.
+    drawDistance: 250,
+};
 
 /** Returns the scroll props for the gutter, pull to refresh, and clearance from the tab bar and the + button. */
 function useScrollProps(onRefresh) {
@@ -55,7 +59,7 @@ export function ScreenList({ header, onRefresh, children, ...listProps }) {
     return (
         <FlashList
             {...useScrollProps(onRefresh)}
-            maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+            {...DEFAULT_LIST_PROPS}
             ItemSeparatorComponent={ListSeparator}
             ListHeaderComponent={
                 <>

@@ -11,7 +11,7 @@ import { IconButton } from '../IconButton.jsx';
 import { ModalLayer } from '../ModalLayer.jsx';
 import { QueryFallback } from '../QueryFallback.jsx';
 import { ScreenContainer } from '../Screen.jsx';
-import { NO_SCROLL_ANCHORING } from '../ScreenContent.jsx';
+import { DEFAULT_LIST_PROPS } from '../ScreenContent.jsx';
 import { SearchInput } from '../SearchInput.jsx';
 import { Touchable } from '../Touchable.jsx';
 
@@ -63,7 +63,7 @@ export function PickerModal({ title, doneLabel, status, onRetry, emptyMessage, s
                 <FlashList
                     {...listProps}
                     keyboardShouldPersistTaps="handled"
-                    maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+                    {...DEFAULT_LIST_PROPS}
                     contentContainerStyle={{ paddingBottom: bottom + SPACING.lg }}
                     ListEmptyComponent={
                         <View style={styles.fallback}>
