@@ -40,7 +40,10 @@ export default [
         languageOptions: { globals: globals.node },
     },
     { files: ['{app,domain}/**/*.{js,jsx}'], languageOptions: { globals: globals['shared-node-browser'] } },
-    { files: ['app/**/*.test.{js,jsx}', 'app/jest/**', 'test/support/jestFixtures.js'], languageOptions: { globals: globals.jest } },
+    {
+        files: ['app/**/*.test.{js,jsx}', 'app/jest/**', 'test/support/jestFixtures.js'],
+        languageOptions: { globals: globals.jest },
+    },
     {
         files: ['dev/index.js', '{dev/browser,test/browser,bench/app}/**/*.{js,jsx}'],
         languageOptions: { globals: globals.browser },

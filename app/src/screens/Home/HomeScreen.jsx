@@ -1,5 +1,5 @@
 import { isFilterValueSet } from '@crewdue/domain/tasks/filter';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { AddButton } from '../../components/AddButton.jsx';
 import { EmptyListMessage } from '../../components/EmptyListMessage.jsx';
 import { NextMeetingCard } from '../../components/meetings/NextMeetingCard.jsx';
@@ -16,7 +16,7 @@ export function HomeScreen({ navigation }) {
     const { scope, scopeOptions, setScope } = useTaskScope();
     const [filter, setFilter] = useState({});
     const [resetCount, setResetCount] = useState(0);
-    const taskList = useTaskList(useMemo(() => ({ ...filter, scope }), [filter, scope]));
+    const taskList = useTaskList({ ...filter, scope });
 
     function clearFilter() {
         setFilter({});

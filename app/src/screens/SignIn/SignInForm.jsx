@@ -9,11 +9,13 @@ import { IconButton } from '../../components/IconButton.jsx';
 import { Notice } from '../../components/Notice.jsx';
 import { useIsOnline } from '../../hooks/useConnection.js';
 import { useSession } from '../../hooks/useSession.js';
-import { describeError } from '../../utils/errorMessages.js';
+import { describeError, describeFieldError } from '../../utils/errorMessages.js';
 
-const USERNAME_RULES = { validate: (text) => text.trim() !== '' || 'Enter your username' };
-const PASSWORD_RULES = { validate: (text) => text !== '' || 'Enter your password' };
-const CODE_RULES = { validate: (text) => Boolean(text?.trim()) || 'Enter the code' };
+const USERNAME_RULES = { validate: (text) => text.trim() !== '' || describeFieldError('username', 'required') };
+const PASSWORD_RULES = { validate: (text) => text !== '' || describeFieldError('password', 'required') };
+const CODE_RULES = {
+    validate: (text) => Boolean(text?.trim()) || describeFieldError('second_factor_code', 'required'),
+};
 
 export function SignInForm() {
     const { signIn } = useSession();

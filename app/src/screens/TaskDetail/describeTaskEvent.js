@@ -1,3 +1,4 @@
+import { diffIdLists } from '@crewdue/domain/idLists';
 import { EDITABLE_TASK_FIELDS } from '@crewdue/domain/tasks/writes';
 import { TASK_PRIORITY_CHIPS, TASK_STATE_CHIPS, TASK_STATE_ICONS } from '../../constants/taskLabels.js';
 import { formatCalendarDay, formatClockTime } from '../../utils/dateFormats.js';
@@ -15,10 +16,8 @@ function formatTimestamp(timestamp, { now }) {
 }
 
 function formatAssigneeChange({ from, to }, { membersById }) {
-    return Object.entries({
-        Assigned: to.filter((memberId) => !from.includes(memberId)),
-        Unassigned: from.filter((memberId) => !to.includes(memberId)),
-    })
+    const { addedIds, removedIds } = diffIdLists(from, to);
+    return Object.entries({ Assigned: addedIds, Unassigned: removedIds })
         .filter(([, memberIds]) => memberIds.length > 0)
         .map(
             ([label, memberIds]) =>
