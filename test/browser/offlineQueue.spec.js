@@ -39,16 +39,16 @@ test('a stuck write can be retried or discarded, and a rejected one keeps its te
     await expect(getVisibleText(page, 'The server has a problem. Crewdue keeps trying.')).toBeVisible();
     await expectAccessiblePage(page);
     await getButton(page, 'Retry now').click();
-    await expect(page.getByRole('status')).toContainText('Something went wrong');
+    await expect(page.getByRole('status')).toContainText(['Something went wrong']);
     await getButton(page, 'Dismiss message').click();
 
     await getButton(page, 'Discard: State change of “Order tiles”').click();
     await expect(page.getByRole('dialog', { name: 'Discard this change?' })).toBeVisible();
     await expectAccessiblePage(page);
     await getButton(page, 'Discard').click();
-    await expect(page.getByRole('status')).toContainText(
+    await expect(page.getByRole('status')).toContainText([
         'Comment on “Service the lift” was not saved. This item was removed',
-    );
+    ]);
 
     await page.reload();
     await expect(getTaskRows(page)).toHaveText([/Order tiles.*To do/]);
@@ -122,7 +122,7 @@ test('waiting changes outlast an expired session, and signing out warns before i
     await testServer.callApi(ana, 'POST', '/auth/sign-out');
 
     await setAirplaneMode(page, false);
-    await expect(page.getByRole('status')).toContainText('You were signed out');
+    await expect(page.getByRole('status')).toContainText(['You were signed out']);
     await submitCredentials(page, 'ana', 'correct password');
     await expect(getButton(page, 'Done, change state')).toBeVisible();
     await expect(getTaskRows(page)).not.toContainText('Not synced');

@@ -36,6 +36,7 @@ test('acceptance check 5: the assignee completes a task, and its creator is told
             button.click();
         });
 
+        await expect(anaPage.getByRole('status')).toContainText(['Task created']);
         await expect(anaPage.getByRole('radio', { name: 'Created by me' })).toBeChecked();
         await expect(getTaskRows(anaPage, title)).toContainText('Depot refit');
         await expect(getButton(anaPage, 'Open: 1')).toBeVisible();

@@ -33,7 +33,7 @@ export function ItemEditActions({ noun, itemTitle, onEdit, onDelete }) {
                 <ConfirmDialog
                     isDestructive
                     title={`Delete this ${noun}?`}
-                    message={`“${itemTitle}” will be removed for everyone. This can't be undone.`}
+                    message={`“${itemTitle}” will be removed for everyone. This can’t be undone.`}
                     confirmLabel="Delete"
                     onConfirm={confirmDeletion}
                     onCancel={() => setIsConfirming(false)}

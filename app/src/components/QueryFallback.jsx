@@ -7,12 +7,12 @@ const FAILURE_MESSAGES = {
         icon: 'wifi-off',
         tone: 'warning',
         title: 'This needs a connection',
-        message: "It isn't saved on this phone yet, and will load once you're back online.",
+        message: 'It isn’t saved on this phone yet, and will load once you’re back online.',
     },
     error: {
         icon: 'alert-circle',
         tone: 'error',
-        title: "Couldn't load this",
+        title: 'Couldn’t load this',
         message: 'Something went wrong on the server.',
     },
 };

@@ -11,17 +11,19 @@ import { IconButton } from './IconButton.jsx';
 import { Touchable } from './Touchable.jsx';
 
 const TOAST_DURATION_MS = 6000;
+const BRIEF_TOAST_DURATION_MS = 3000;
 const MAX_VISIBLE_TOAST_COUNT = 3;
 
 function ToastMessage({ toast }) {
     const styles = useStyles();
-    const { id, message, actionLabel, onAction, isPersistent } = toast;
+    const { id, message, actionLabel, onAction, isPersistent, isBrief } = toast;
+    const durationMs = isBrief ? BRIEF_TOAST_DURATION_MS : TOAST_DURATION_MS;
     useAnnouncement(message);
 
     useEffect(() => {
-        const timeoutId = isPersistent ? undefined : setTimeout(() => dismissToast(id), TOAST_DURATION_MS);
+        const timeoutId = isPersistent ? undefined : setTimeout(() => dismissToast(id), durationMs);
         return () => clearTimeout(timeoutId);
-    }, [id, isPersistent]);
+    }, [id, isPersistent, durationMs]);
 
     function runAction() {
         dismissToast(id);

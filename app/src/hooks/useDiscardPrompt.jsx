@@ -35,7 +35,7 @@ export function useDiscardPrompt(hasUnsavedChanges) {
         <ConfirmDialog
             isDestructive
             title="Discard changes?"
-            message="What you entered hasn't been saved."
+            message="What you entered hasn’t been saved."
             cancelLabel="Keep editing"
             confirmLabel="Discard"
             onCancel={() => setPreventedAction(null)}

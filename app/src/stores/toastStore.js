@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 let nextToastId = 1;
 
-/** `toasts` is `[{ id, message, actionLabel?, onAction?, isPersistent? }]`, oldest first. */
+/** `toasts` is `[{ id, message, actionLabel?, onAction?, isPersistent?, isBrief? }]`, oldest first. */
 export const useToastStore = create(() => ({ toasts: [] }));
 
 /** Adds a toast, unless it has no action and one with the same message is already waiting. */

@@ -13,6 +13,7 @@ import { useEditorForm } from '../../hooks/useEditorForm.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useTaskScope } from '../../hooks/useTaskScope.js';
 import { useWriteActions } from '../../hooks/useWriteActions.js';
+import { enqueueToast } from '../../stores/toastStore.js';
 import { findSchemaErrors } from '../../utils/findSchemaErrors.js';
 import { DuePresetChips } from './DuePresetChips.jsx';
 import { getDefaultDueDate, getDefaultStartDate } from './duePresets.js';
@@ -43,6 +44,8 @@ export function TaskEditor({ task, draft }) {
             return;
         }
         await enqueueTaskCreate(values);
+        // The new row can be far below the visible part of the list.
+        enqueueToast({ message: 'Task created', isBrief: true });
         // Home must list the task that was just saved.
         if (scope === 'assigned' && !values.assignee_ids.includes(member.id)) {
             setScope('created');
