@@ -20,10 +20,9 @@ RETURNS TABLE (
         (completed_at <= due_at IS TRUE)::integer
 $$;
 
--- The sums of count_task, kept by triggers in the writing transaction. A group can have several rows, about one per
--- concurrent writer. Only their sum is meaningful: a single row can be negative.
+-- The sums of count_task. Each statement on tasks appends its differences, and compactProgressCounters merges them.
+-- Only the sum of a group's rows is meaningful: a single row can be negative.
 CREATE TABLE progress_counters (
-    id uuid PRIMARY KEY,
     org_id uuid NOT NULL,
     -- True when group_id is a project, or null for the tasks without one. False when it is an assignee.
     is_project boolean NOT NULL,
@@ -34,25 +33,19 @@ CREATE TABLE progress_counters (
     cancelled_count integer NOT NULL,
     overdue_count integer NOT NULL,
     on_time_count integer NOT NULL
-) WITH (fillfactor = 50);
+);
 
--- Array equality treats nulls as equal and, unlike IS NOT DISTINCT FROM, can use an index.
-CREATE INDEX progress_counters_group_idx ON progress_counters ((ARRAY[group_id]));
+-- Logical replication rejects a DELETE from a table that has neither a primary key nor this.
+ALTER TABLE progress_counters REPLICA IDENTITY FULL;
 
--- Adds (argument 1) or subtracts (argument -1) changed_rows. It updates a row of the group that no other transaction
--- has locked, or else inserts another one. So a writer never waits for a counter, and cannot deadlock on one.
+-- Adds (argument 1) or subtracts (argument -1) changed_rows. It only inserts, so it never waits for a row lock, and
+-- its cost does not depend on the earlier statements of the transaction.
 CREATE FUNCTION adjust_progress_counters() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
     factor integer := TG_ARGV[0];
 BEGIN
-    INSERT INTO progress_counters AS counters
+    INSERT INTO progress_counters
     SELECT
-        coalesce((
-            SELECT unlocked.id FROM progress_counters AS unlocked
-            WHERE ARRAY[unlocked.group_id] = ARRAY[changes.group_id] AND unlocked.org_id = changes.org_id
-                AND unlocked.is_project = (changes.is_project IS TRUE)
-            LIMIT 1 FOR NO KEY UPDATE SKIP LOCKED
-        ), gen_random_uuid()),
         org_id, is_project IS TRUE, group_id, factor * sum(todo_count), factor * sum(in_progress_count),
         factor * sum(done_count), factor * sum(cancelled_count), factor * sum(overdue_count),
         factor * sum(on_time_count)
@@ -62,14 +55,7 @@ BEGIN
         FROM changed_rows, count_task(state, due_at, completed_at, counted_at) AS counts
         WHERE NOT deleted
     ) AS changes
-    GROUP BY org_id, is_project, group_id
-    ON CONFLICT (id) DO UPDATE SET
-        todo_count = counters.todo_count + excluded.todo_count,
-        in_progress_count = counters.in_progress_count + excluded.in_progress_count,
-        done_count = counters.done_count + excluded.done_count,
-        cancelled_count = counters.cancelled_count + excluded.cancelled_count,
-        overdue_count = counters.overdue_count + excluded.overdue_count,
-        on_time_count = counters.on_time_count + excluded.on_time_count;
+    GROUP BY org_id, is_project, group_id;
     RETURN NULL;
 END
 $$;
@@ -85,7 +71,8 @@ CREATE TRIGGER count_new_tasks AFTER UPDATE ON tasks
 
 CREATE FUNCTION clear_progress_counters() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-    DELETE FROM progress_counters;
+    -- A DELETE would miss the rows that a concurrent compaction inserts.
+    TRUNCATE progress_counters;
     RETURN NULL;
 END
 $$;

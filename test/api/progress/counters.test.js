@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
-import { recountOverdueTasks } from '@crewdue/server/progress/counters';
+import { compactProgressCounters, recountOverdueTasks } from '@crewdue/server/progress/counters';
 import { insertMember } from '../../support/memberFixtures.js';
 import {
     createTask,
@@ -62,7 +62,7 @@ for (const [statement, expectedOverdueCount] of SQL_CHANGES) {
     });
 }
 
-test('counters stay exact under concurrent creates, edits, state changes and deletes', async () => {
+test('counters stay exact under concurrent creates, edits, state changes, deletes and compactions', async () => {
     async function runTaskLifecycle(_, index) {
         const [assignee, nextAssignee] = index % 2 === 0 ? [admin, colleague] : [colleague, admin];
         const task = await createTask(testServer, admin, { assignee_ids: [assignee.id] });
@@ -70,6 +70,7 @@ test('counters stay exact under concurrent creates, edits, state changes and del
         await requestStateChange(testServer, admin, task, 'done');
         if (index % 4 === 0) {
             await testServer.callApi(admin, 'DELETE', `/tasks/${task.id}`);
+            await compactProgressCounters(testServer);
         }
     }
 
@@ -88,11 +89,25 @@ test('a write does not wait for an open transaction that changed the same counte
 
     const response = await requestStateChange(testServer, admin, secondTask, 'cancelled');
     await recountOverdueTasks(testServer);
+    await compactProgressCounters(testServer);
 
     assert.equal(response.status, 201);
     assert.equal((await readVerifiedTotal()).cancelled_count, 1);
     await client.query('COMMIT');
     assert.equal((await readVerifiedTotal()).cancelled_count, 2);
+});
+
+test('compactProgressCounters leaves one row for each group', async () => {
+    const [task] = await insertOverdueTasks(3);
+    await requestStateChange(testServer, admin, task, 'done');
+
+    await compactProgressCounters(testServer);
+
+    const { rows } = await pool.query(
+        'SELECT todo_count, done_count FROM progress_counters WHERE group_id = ANY ($1)',
+        [[project.id, admin.id]],
+    );
+    assert.deepEqual(rows, Array(2).fill({ todo_count: 2, done_count: 1 }));
 });
 
 test('recountOverdueTasks moves every overdue task into the counters, and changes no figure or task', async () => {
