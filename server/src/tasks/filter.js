@@ -68,6 +68,14 @@ export function listSetParameters(filter) {
     return Object.keys(PARAMETER_CONDITIONS).filter((parameter) => isFilterValueSet(filter[parameter]));
 }
 
+/** Checks no visibility, so apply it only to rows that `buildTaskCondition` has selected. */
+export function buildParameterCondition(filter, context) {
+    const conditions = listSetParameters(filter).map((parameter) =>
+        PARAMETER_CONDITIONS[parameter](filter[parameter], context),
+    );
+    return conditions.length === 0 ? sql`true` : joinSql(conditions, ' AND ');
+}
+
 /** The default is the widest scope that `actor` may use, which holds exactly the tasks that `actor` can open. */
 export function resolveScope(actor, filter) {
     const scope = filter.scope ?? (canUseTaskScope(actor, 'all') ? 'all' : 'own');
@@ -83,9 +91,6 @@ export function resolveScope(actor, filter) {
  */
 export function buildTaskCondition(actor, filter = {}, now = undefined) {
     const scope = resolveScope(actor, filter);
-    const scopedFilter = { ...filter, scope };
-    const conditions = listSetParameters(scopedFilter).map((parameter) =>
-        PARAMETER_CONDITIONS[parameter](scopedFilter[parameter], { actor, now, scope }),
-    );
-    return sql`tasks.org_id = ${actor.org_id} AND NOT tasks.deleted AND ${joinSql(conditions, ' AND ')}`;
+    const condition = buildParameterCondition({ ...filter, scope }, { actor, now, scope });
+    return sql`tasks.org_id = ${actor.org_id} AND NOT tasks.deleted AND ${condition}`;
 }
