@@ -136,7 +136,22 @@ test('counts, bars and rows open the tasks that they count', async ({ testServer
     await expect.poll(() => listRowNames(page)).toEqual(['Tomáš', 'Maya']);
     await getButton(page, 'Tomáš, 1 of 3 done, 33 %').click();
     await expect(page.getByRole('heading', { name: 'Tomáš · Fit-out' })).toBeVisible();
+    await expect(getButton(page, 'Archive project')).toBeHidden();
     await expectFigureTasks(getButton(overview, /^100 % on time/), ['Survey the site']);
+});
+
+test('a list shows no size while it holds only the cached part of its tasks', async ({ testServer, openApp }) => {
+    const { admin } = await insertTeam(testServer);
+    const page = await openProgress(openApp, admin);
+    await expect(getCard(page, 'Longest overdue')).toContainText('Order tiles');
+    const listRoute = new Promise((resolve) => page.route(/\/tasks\?.*state=todo(&|$)/, resolve, { times: 1 }));
+
+    await getButton(getCard(page, 'Overview'), 'To do: 2').click();
+
+    await expect(page.getByRole('heading', { name: 'Tasks', exact: true })).toBeVisible();
+    await expect(getButton(page.getByTestId('task-list-item'), /^Order tiles/)).toBeVisible();
+    await (await listRoute).fallback();
+    await expect(page.getByRole('heading', { name: '2 tasks' })).toBeVisible();
 });
 
 test('an admin sorts and searches rows, and renames and archives a project', async ({ testServer, openApp }) => {

@@ -27,6 +27,7 @@ export function ProgressScreen({ route }) {
     const deferredProgress = isFirstFrame ? undefined : progress;
     const breakdown = useBreakdown(deferredProgress, view);
     const refreshAll = useRefreshAll();
+    const hasProjectActions = view.project && !view.filter.assignee_id && canEditProject(view.viewer);
 
     function copySummary() {
         copyText(buildSummaryText(progress, view, breakdown), 'Summary');
@@ -39,10 +40,7 @@ export function ProgressScreen({ route }) {
         </ChipRow>
     );
     return (
-        <Screen
-            title={view.title}
-            actions={view.project && canEditProject(view.viewer) && <ProjectActions project={view.project} />}
-        >
+        <Screen title={view.title} actions={hasProjectActions && <ProjectActions project={view.project} />}>
             <BreakdownList breakdown={breakdown} progress={deferredProgress} header={header} onRefresh={refreshAll}>
                 <QueryFallback status={status} onRetry={refreshAll} skeleton={<ProgressSkeleton />}>
                     <OverviewCard

@@ -8,8 +8,9 @@ import { useTaskFilterLabels } from '../../hooks/useTaskFilterLabels.js';
 import { useTaskList } from '../../hooks/useTasks.js';
 import { formatQuantity } from '../../utils/textFormats.js';
 
-function formatListSize({ status, items, hasMore }) {
-    if (status !== 'ready') {
+function formatListSize({ fetchedAt, items, hasMore }) {
+    // Until the server has answered, `items` holds only the matches that other lists have cached.
+    if (fetchedAt === null) {
         return 'Tasks';
     }
     return `${hasMore ? 'More than ' : ''}${formatQuantity(items.length, 'task')}`;
