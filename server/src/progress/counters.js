@@ -19,7 +19,8 @@ export async function recountOverdueTasks({ pool, clock }) {
         ({ rowCount } = await pool.query(sql`
             UPDATE tasks SET counted_at = ${now}
             WHERE id = ANY (ARRAY(
-                SELECT id FROM tasks WHERE NOT deleted AND ${IS_TASK_OPEN} AND (due_at < counted_at) IS FALSE AND due_at < ${now}
+                SELECT id FROM tasks
+                WHERE NOT deleted AND ${IS_TASK_OPEN} AND (due_at < counted_at) IS FALSE AND due_at < ${now}
                 LIMIT ${BATCH_SIZE} FOR NO KEY UPDATE SKIP LOCKED
             ))`));
     } while (rowCount === BATCH_SIZE);
