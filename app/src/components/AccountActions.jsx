@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useSession } from '../hooks/useSession.js';
 import { createStylesHook } from '../hooks/useTheme.js';
 import { useUnreadCount } from '../hooks/useUnreadCount.js';
@@ -7,7 +8,7 @@ import { MemberAvatar } from './MemberAvatar.jsx';
 import { Touchable } from './Touchable.jsx';
 
 /** The bell and the avatar in the header of every tab. */
-export function AccountActions() {
+export const AccountActions = memo(function AccountActions() {
     const styles = useStyles();
     const navigation = useNavigation();
     const { member } = useSession();
@@ -26,7 +27,7 @@ export function AccountActions() {
             </Touchable>
         </>
     );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
     target: { alignItems: 'center', justifyContent: 'center' },

@@ -1,13 +1,14 @@
 import Feather from '@expo/vector-icons/Feather';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII } from '../constants/layout.js';
 import { useColors } from '../hooks/useTheme.js';
 
 /** A decorative Feather icon; `color` is the name of a colour token. */
-export function AppIcon({ name, size = 18, color = 'textSecondary', style }) {
+export const AppIcon = memo(function AppIcon({ name, size = 18, color = 'textSecondary', style }) {
     const colors = useColors();
     return <Feather aria-hidden name={name} size={size} color={colors[color]} style={style} />;
-}
+});
 
 export function IconDisc({ name, tone = 'info', size = 40 }) {
     const { text, fill } = useColors().tones[tone];

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '../constants/layout.js';
 import { useColors } from '../hooks/useTheme.js';
@@ -5,7 +6,7 @@ import { AppIcon } from './AppIcon.jsx';
 import { AppText } from './AppText.jsx';
 
 /** A read-only label; `tone` is a key of the `tones` colour token. */
-export function Chip({ label, tone = 'muted', icon, trailingIcon, style }) {
+export const Chip = memo(function Chip({ label, tone = 'muted', icon, trailingIcon, style }) {
     const { text, fill } = useColors().tones[tone];
     const textStyle = { color: text };
     return (
@@ -17,7 +18,7 @@ export function Chip({ label, tone = 'muted', icon, trailingIcon, style }) {
             {trailingIcon && <AppIcon name={trailingIcon} size={14} style={textStyle} />}
         </View>
     );
-}
+});
 
 /** Marks an item that has a write in the queue. */
 export function PendingMark() {

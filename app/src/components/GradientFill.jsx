@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useColors } from '../hooks/useTheme.js';
 
@@ -7,7 +8,7 @@ const GRADIENT_START = { x: 0, y: 0 };
 const GRADIENT_END = { x: 1, y: 0 };
 
 /** Fills its parent with the gradient token `gradient`. */
-export function GradientFill({ gradient = 'buttonGradient', style }) {
+export const GradientFill = memo(function GradientFill({ gradient = 'buttonGradient', style }) {
     const colors = useColors();
     return (
         <LinearGradient
@@ -17,7 +18,7 @@ export function GradientFill({ gradient = 'buttonGradient', style }) {
             style={[styles.fill, style]}
         />
     );
-}
+});
 
 const styles = StyleSheet.create({
     fill: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },

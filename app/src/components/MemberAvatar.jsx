@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { RADII } from '../constants/layout.js';
 import { FONT_FAMILIES } from '../constants/typography.js';
@@ -21,7 +22,7 @@ function AvatarDisc({ text, size, backgroundColor, textColor, style }) {
 }
 
 /** Decorative: the member's name must be rendered or announced beside it. `member` may be undefined. */
-export function MemberAvatar({ member, size = 32, style }) {
+export const MemberAvatar = memo(function MemberAvatar({ member, size = 32, style }) {
     const colors = useColors();
     const backgroundColor = member?.active
         ? colors.avatars[parseInt(member.id.slice(-4), 16) % colors.avatars.length]
@@ -35,7 +36,7 @@ export function MemberAvatar({ member, size = 32, style }) {
             style={style}
         />
     );
-}
+});
 
 /** Up to three overlapping discs; the last is "+N" when there are more members. */
 export function AvatarStack({ memberIds, membersById }) {

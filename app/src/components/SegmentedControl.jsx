@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import { RADII, SPACING } from '../constants/layout.js';
 import { COMPACT_FONT_SCALE_LIMIT } from '../constants/typography.js';
@@ -6,7 +7,7 @@ import { AppText } from './AppText.jsx';
 import { Touchable } from './Touchable.jsx';
 
 /** Selects one of `options` ({ value, label }). `label` names the group. */
-export function SegmentedControl({ label, options, value, onChange }) {
+export const SegmentedControl = memo(function SegmentedControl({ label, options, value, onChange }) {
     const styles = useStyles();
     // In a single row, enlarged labels would break inside words.
     const isWrapping = useWindowDimensions().fontScale > COMPACT_FONT_SCALE_LIMIT;
@@ -36,7 +37,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             })}
         </View>
     );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
     track: { flexDirection: 'row', borderRadius: RADII.md, backgroundColor: colors.border },

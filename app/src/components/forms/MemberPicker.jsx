@@ -1,4 +1,4 @@
-import { memo, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useMembers } from '../../hooks/useMembers.js';
 import { useSearchResults } from '../../hooks/useSearchResults.js';
 import { useSession } from '../../hooks/useSession.js';
@@ -40,13 +40,6 @@ export function MemberPicker({
     const [searchText, setSearchText] = useState('');
     const [initialIds] = useState(() => new Set(selectedIds));
 
-    // onSelect changes with the selection. A stable callback lets a tap re-render only its own row.
-    const onSelectRef = useRef(onSelect);
-    useLayoutEffect(() => {
-        onSelectRef.current = onSelect;
-    });
-    const selectMember = useCallback((memberId) => onSelectRef.current(memberId), []);
-
     const candidates = useMemo(() => {
         function getRank({ id }) {
             return 2 * Number(initialIds.has(id)) + Number(id === currentMemberId);
@@ -72,7 +65,7 @@ export function MemberPicker({
                     isCurrentMember={member.id === currentMemberId}
                     isMultiple={isMultiple}
                     isSelected={selectedIds.includes(member.id)}
-                    onSelect={selectMember}
+                    onSelect={onSelect}
                 />
             )}
         />

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useMembers } from '../../hooks/useMembers.js';
 import { summariseMemberNames } from '../../utils/textFormats.js';
@@ -7,6 +7,21 @@ import { AvatarStack } from '../MemberAvatar.jsx';
 import { FieldFrame } from './FieldFrame.jsx';
 import { MemberPicker } from './MemberPicker.jsx';
 import { SelectButton } from './SelectButton.jsx';
+
+/** Holds the selection until it closes, so that a tap does not revalidate and re-render the editor below. */
+function MultipleMemberPicker({ initialIds, onClose, ...pickerProps }) {
+    const [selectedIds, setSelectedIds] = useState(initialIds);
+    const toggleMember = useCallback((memberId) => setSelectedIds((ids) => toggleValue(ids, memberId)), []);
+    return (
+        <MemberPicker
+            {...pickerProps}
+            isMultiple
+            selectedIds={selectedIds}
+            onSelect={toggleMember}
+            onClose={() => onClose(selectedIds)}
+        />
+    );
+}
 
 /** A member multi-select bound to the id list `name` of a react-hook-form `control`. */
 export function MembersField({ control, name, label, placeholder, isOptional, excludedId }) {
@@ -17,6 +32,12 @@ export function MembersField({ control, name, label, placeholder, isOptional, ex
     const { membersById } = useMembers();
     const [isPickerOpen, setIsPickerOpen] = useState(false);
     const hasMembers = memberIds.length > 0;
+
+    function closePicker(selectedIds) {
+        setIsPickerOpen(false);
+        onChange(selectedIds);
+    }
+
     return (
         <FieldFrame label={label} isOptional={isOptional} error={error?.message}>
             <SelectButton
@@ -29,13 +50,11 @@ export function MembersField({ control, name, label, placeholder, isOptional, ex
                 onPress={() => setIsPickerOpen(true)}
             />
             {isPickerOpen && (
-                <MemberPicker
-                    isMultiple
+                <MultipleMemberPicker
                     title={label}
-                    selectedIds={memberIds}
+                    initialIds={memberIds}
                     excludedId={excludedId}
-                    onSelect={(memberId) => onChange(toggleValue(memberIds, memberId))}
-                    onClose={() => setIsPickerOpen(false)}
+                    onClose={closePicker}
                 />
             )}
         </FieldFrame>

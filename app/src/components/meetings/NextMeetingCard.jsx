@@ -1,6 +1,7 @@
 import { findNextMeeting } from '@crewdue/domain/calendar/agenda';
 import { useNavigation } from '@react-navigation/native';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout.js';
 import { useLocationList, useMeetingLocation } from '../../hooks/useLocations.js';
@@ -59,7 +60,7 @@ function NextMeetingContent({ meeting, now }) {
 }
 
 /** The member's meeting that is under way or later today; nothing when there is none. */
-export function NextMeetingCard() {
+export const NextMeetingCard = memo(function NextMeetingCard() {
     const { member } = useSession();
     const now = useNow();
     const { meetingFilter, taskFilter } = useMonthGrid(now);
@@ -69,7 +70,7 @@ export function NextMeetingCard() {
     useLocationList();
     const meeting = findNextMeeting(items, member, now);
     return meeting && <NextMeetingContent meeting={meeting} now={now} />;
-}
+});
 
 const styles = StyleSheet.create({
     card: { gap: SPACING.sm, paddingVertical: SPACING.md },

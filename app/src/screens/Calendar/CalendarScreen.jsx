@@ -2,7 +2,7 @@ import { getDayAgenda } from '@crewdue/domain/calendar/agenda';
 import { formatDayKey } from '@crewdue/domain/calendar/days';
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AddButton } from '../../components/AddButton.jsx';
 import { AppButton } from '../../components/AppButton.jsx';
@@ -46,6 +46,8 @@ export function CalendarScreen({ navigation }) {
     const { days, agendasByDay, status } = useMonthAgendas(selectedDay, member);
     const agenda = getDayAgenda(agendasByDay, selectedDay);
     const items = useMemo(() => [...agenda.meetings, ...agenda.tasks], [agenda]);
+    // The grid paints first, and the day's rows in the next frame.
+    const deferredItems = useDeferredValue(items, []);
     const isToday = isSameDay(selectedDay, now);
 
     function renderItem({ item }) {
@@ -59,15 +61,21 @@ export function CalendarScreen({ navigation }) {
     return (
         <Screen title="Calendar">
             <ScreenList
-                data={items}
+                data={deferredItems}
                 renderItem={renderItem}
                 keyExtractor={getItemKey}
                 getItemType={getItemType}
                 onRefresh={refreshAll}
                 ListEmptyComponent={
-                    <QueryFallback status={status} onRetry={refreshAll}>
-                        <EmptyListMessage icon="calendar" title="Nothing planned" message="Tap + to add a meeting." />
-                    </QueryFallback>
+                    items.length > 0 ? null : (
+                        <QueryFallback status={status} onRetry={refreshAll}>
+                            <EmptyListMessage
+                                icon="calendar"
+                                title="Nothing planned"
+                                message="Tap + to add a meeting."
+                            />
+                        </QueryFallback>
+                    )
                 }
             >
                 <MonthGrid

@@ -5,6 +5,7 @@ import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { startOfMonth } from 'date-fns/startOfMonth';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.jsx';
 import { Card } from '../../components/Card.jsx';
@@ -32,7 +33,7 @@ function GridCaption(textProps) {
 }
 
 /** The month of `selectedDay`. Another month opens on its first day, or on today if it contains it. */
-export function MonthGrid({ days, agendasByDay, selectedDay, now, onSelectDay }) {
+export const MonthGrid = memo(function MonthGrid({ days, agendasByDay, selectedDay, now, onSelectDay }) {
     const weeks = splitWeeks(days);
 
     function shiftMonth(monthCount) {
@@ -85,7 +86,7 @@ export function MonthGrid({ days, agendasByDay, selectedDay, now, onSelectDay })
             </View>
         </Card>
     );
-}
+});
 
 const styles = StyleSheet.create({
     // On a narrow phone the card extends into the gutter, so that each day keeps its full touch target.
