@@ -43,7 +43,7 @@ const useStyles = createStylesHook((colors) => ({
     track: { flexDirection: 'row', borderRadius: RADII.md, backgroundColor: colors.border },
     wrappingTrack: { flexWrap: 'wrap' },
     target: { flexGrow: 1, flexShrink: 1, padding: 3 },
-    segment: { flexGrow: 1, justifyContent: 'center', padding: SPACING.xs, borderRadius: RADII.md - 3 },
+    segment: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.xs, borderRadius: RADII.md - 3 },
     selectedSegment: { backgroundColor: colors.primary },
     label: { textAlign: 'center' },
 }));
