@@ -66,6 +66,16 @@ export default [
         ['app', 'server', 'dev', 'test', 'bench'],
         [{ regex: '^node:', message: 'domain performs no I/O.' }],
     ),
-    restrictImports('app', ['server', 'dev', 'test', 'bench']),
+    restrictImports(
+        'app',
+        ['server', 'dev', 'test', 'bench'],
+        [
+            {
+                regex: '^react$',
+                importNames: ['startTransition', 'useDeferredValue', 'useTransition'],
+                message: 'FlashList throws after an interrupted render. Use useNextFrameValue.',
+            },
+        ],
+    ),
     restrictImports('server', ['app', 'dev', 'test', 'bench']),
 ];

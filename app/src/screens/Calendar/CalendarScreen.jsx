@@ -2,7 +2,7 @@ import { getDayAgenda } from '@crewdue/domain/calendar/agenda';
 import { formatDayKey } from '@crewdue/domain/calendar/days';
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AddButton } from '../../components/AddButton.jsx';
 import { AppButton } from '../../components/AppButton.jsx';
@@ -14,6 +14,7 @@ import { Screen } from '../../components/Screen.jsx';
 import { ScreenList } from '../../components/ScreenContent.jsx';
 import { TaskListItem } from '../../components/tasks/TaskListItem.jsx';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/layout.js';
+import { useNextFrameValue } from '../../hooks/useDebouncedValue.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useProjects } from '../../hooks/useProjects.js';
@@ -47,7 +48,7 @@ export function CalendarScreen({ navigation }) {
     const agenda = getDayAgenda(agendasByDay, selectedDay);
     const items = useMemo(() => [...agenda.meetings, ...agenda.tasks], [agenda]);
     // The grid paints first, and the day's rows in the next frame.
-    const deferredItems = useDeferredValue(items, []);
+    const deferredItems = useNextFrameValue(items, []);
     const isToday = isSameDay(selectedDay, now);
 
     function renderItem({ item }) {

@@ -1,9 +1,9 @@
 import { canEditProject } from '@crewdue/domain/projects/rules';
-import { useDeferredValue } from 'react';
 import { ChipRow } from '../../components/Chip.jsx';
 import { HeaderPill } from '../../components/HeaderPill.jsx';
 import { QueryFallback } from '../../components/QueryFallback.jsx';
 import { Screen } from '../../components/Screen.jsx';
+import { useNextFrameValue } from '../../hooks/useDebouncedValue.js';
 import { useProgress } from '../../hooks/useProgress.js';
 import { useRefreshAll } from '../../hooks/useServerQuery.js';
 import { copyText } from '../../utils/clipboard.js';
@@ -23,7 +23,7 @@ export function ProgressScreen({ route }) {
     const view = useProgressView(route.params);
     const { data: progress, status, error, fetchedAt } = useProgress(view.filter);
     // The chart and the rows usually start off screen, so the first frame is painted without them.
-    const isFirstFrame = useDeferredValue(false, true);
+    const isFirstFrame = useNextFrameValue(false, true);
     const deferredProgress = isFirstFrame ? undefined : progress;
     const breakdown = useBreakdown(deferredProgress, view);
     const refreshAll = useRefreshAll();
